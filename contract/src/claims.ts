@@ -1,0 +1,5 @@
+export const claimsApi = {};
+
+export interface ClaimEvents {
+  'claim.updated': { id: string; status: string };
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { MediaKey } from './fields';
+
+export const UPLOAD_LIMITS = { megabytes: 25, megapixels: 65, longestStoredEdge: 2560 } as const;
+
+export const mediaApi = {
+  uploadPhoto: endpoint({
+    method: 'POST',
+    path: '/media',
+    summary: 'Store a photo, upright and without metadata',
+    access: 'neighbor',
+    rate: 'upload',
+    form: z.object({}),
+    reply: z.object({ key: MediaKey, width: z.int(), height: z.int(), placeholder: z.string() }),
+  }),
+  getPhoto: endpoint({
+    method: 'GET',
+    path: '/media/:key',
+    summary: 'Fetch a stored photo, uncropped, as JPEG',
+    access: 'account',
+    params: z.object({ key: MediaKey }),
+    query: z.object({ size: z.enum(['feed', 'detail']).default('detail') }),
+    download: true,
+  }),
+};

@@ -1,0 +1,5 @@
+export const messagesApi = {};
+
+export interface MessageEvents {
+  'message.new': { id: string };
+}

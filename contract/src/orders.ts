@@ -1,0 +1,5 @@
+export const ordersApi = {};
+
+export interface OrderEvents {
+  'order.updated': { id: string; status: string };
+}

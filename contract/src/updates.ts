@@ -1,0 +1,5 @@
+export const updatesApi = {};
+
+export interface UpdateEvents {
+  'update.new': { id: string };
+}
