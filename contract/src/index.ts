@@ -4,6 +4,7 @@ export * from './endpoint';
 export * from './events';
 export * from './fields';
 export * from './rules/distance';
+export * from './rules/drafting';
 export * from './rules/money';
 export * from './rules/text';
 export * from './accounts';
