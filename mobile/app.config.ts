@@ -1,0 +1,64 @@
+import type { ExpoConfig } from 'expo/config';
+
+const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+const appId = process.env.APP_ID ?? 'org.example.neighborhood';
+const server = process.env.EXPO_PUBLIC_SERVER_URL;
+const linkHost = server?.startsWith('https://') ? new URL(server).hostname : undefined;
+const LINKED_PATHS = ['/listings', '/markets', '/reset-password'];
+
+export default {
+  name: 'Neighborhood',
+  slug: 'neighborhood-marketplace',
+  version: '1.0.0',
+  scheme: 'neighborhood',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', name: 'Neighborhood Marketplace' },
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-splash-screen',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos of what you want to list. Location data is removed before upload.',
+        cameraPermission: 'Photograph what you want to list. Location data is removed before upload.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location sorts listings by distance and places your pickup spot. Neighbors see only an approximate area.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { SignedInOnly, useAccount } from '@/auth';
+import { AccountWatcher } from '@/features/accounts';
+import { ListingWatcher } from '@/features/listings';
+import { MessageAlerts } from '@/features/messages';
+import { OutboxRunner } from '@/features/outbox';
+import { VisibilityWatcher } from '@/features/safety';
+import { UpdateAlerts } from '@/features/updates';
+
+function NeighborWatchers() {
+  const { role, suspended } = useAccount();
+  if (role !== 'neighbor' || suspended) return null;
+  return (
+    <>
+      <ListingWatcher />
+      <UpdateAlerts />
+      <MessageAlerts />
+      <OutboxRunner />
+      <VisibilityWatcher />
+    </>
+  );
+}
+
+export default function SignedInLayout() {
+  return (
+    <SignedInOnly>
+      <Stack screenOptions={{ headerShown: false }} />
+      <AccountWatcher />
+      <NeighborWatchers />
+    </SignedInOnly>
+  );
+}

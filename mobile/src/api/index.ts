@@ -1,0 +1,14 @@
+export {
+  CacheProvider,
+  cachedItems,
+  invalidate,
+  keyOf,
+  queryClient,
+  setCached,
+  setCachedItems,
+} from './cache';
+export { bearerHeaders, callApi, useBearer, type CallInput } from './call';
+export { useForeground, useOnline } from './connectivity';
+export type { LocalFile } from './file-part';
+export { useApiMutation, useApiPages, useApiQuery } from './hooks';
+export { asProblem, notifyProblem, offlineProblem, Problem } from './problem';

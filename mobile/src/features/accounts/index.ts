@@ -1,0 +1,3 @@
+export { SignInPage } from './components/SignInPage';
+export { SignUpPage } from './components/SignUpPage';
+export { AccountWatcher } from './components/AccountWatcher';

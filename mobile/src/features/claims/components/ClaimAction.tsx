@@ -1,0 +1,5 @@
+import type { Listing } from '@market/contract';
+
+export function ClaimAction(_props: { listing: Listing }) {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { ClaimAction } from './components/ClaimAction';
+export { IncomingClaims } from './components/IncomingClaims';

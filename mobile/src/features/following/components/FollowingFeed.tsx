@@ -1,0 +1,3 @@
+export function FollowingFeed() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { RestockAlertAction } from './components/RestockAlertAction';
+export { FollowingFeed } from './components/FollowingFeed';

@@ -1,0 +1,56 @@
+import { api, pathOf } from '@market/contract';
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { bearerHeaders, useBearer } from '@/api';
+import { API_URL } from '@/config';
+
+interface Props {
+  /** A media key, or a file on the device. */
+  photo: string | { uri: string };
+  /** Leave it out where the text beside the photo says the same. */
+  label?: string;
+  size?: 'feed' | 'detail';
+  /** A BlurHash. */
+  placeholder?: string | null;
+  fit?: 'cover' | 'contain';
+  /** An API path to fetch in place of `/media/:key`. */
+  path?: string;
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Photo({
+  photo,
+  label = '',
+  size = 'feed',
+  placeholder,
+  fit = 'cover',
+  path,
+  className = '',
+  style,
+}: Props) {
+  const token = useBearer((bearer) => bearer.token);
+  const stored = typeof photo === 'string';
+  const uri = stored ? `${API_URL}${path ?? pathOf(api.getPhoto, { key: photo })}?size=${size}` : photo.uri;
+  // In a browser, each new source object is fetched again.
+  const source = useMemo(
+    () => (stored ? { uri, headers: bearerHeaders(token) } : { uri }),
+    [stored, uri, token],
+  );
+  const blur = useMemo(() => (placeholder ? { blurhash: placeholder } : null), [placeholder]);
+
+  return (
+    <View aria-hidden={!label} className={`overflow-hidden bg-fill ${className}`} style={style}>
+      <Image
+        source={source}
+        recyclingKey={uri}
+        placeholder={blur}
+        placeholderContentFit="cover"
+        contentFit={fit}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}

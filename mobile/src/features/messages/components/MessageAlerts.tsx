@@ -1,0 +1,3 @@
+export function MessageAlerts() {
+  return null;
+}

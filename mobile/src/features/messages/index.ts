@@ -1,0 +1,2 @@
+export { MessagesButton } from './components/MessagesButton';
+export { MessageAlerts } from './components/MessageAlerts';

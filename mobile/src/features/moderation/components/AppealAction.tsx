@@ -1,0 +1,5 @@
+import type { Listing } from '@market/contract';
+
+export function AppealAction(_props: { listing: Listing }) {
+  return null;
+}

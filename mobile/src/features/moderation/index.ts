@@ -1,0 +1,2 @@
+export { AppealAction } from './components/AppealAction';
+export { SuspensionNotice } from './components/SuspensionNotice';

@@ -1,0 +1,3 @@
+export function IncomingOrders() {
+  return null;
+}

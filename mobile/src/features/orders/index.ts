@@ -1,0 +1,2 @@
+export { OrderAction } from './components/OrderAction';
+export { IncomingOrders } from './components/IncomingOrders';

@@ -1,0 +1,3 @@
+export function OutboxSummary() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { OutboxRunner } from './components/OutboxRunner';
+export { OutboxSummary } from './components/OutboxSummary';

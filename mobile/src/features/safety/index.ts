@@ -1,0 +1,2 @@
+export { SafetyLinks } from './components/SafetyLinks';
+export { VisibilityWatcher } from './components/VisibilityWatcher';

@@ -1,0 +1,3 @@
+export function UpdatesButton() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { UpdatesButton } from './components/UpdatesButton';
+export { UpdateAlerts } from './components/UpdateAlerts';

@@ -1,0 +1,6 @@
+export * from './ids';
+export * from './location';
+export * from './navigation';
+export * from './notices';
+export * from './typed-values';
+export * from './wording';

@@ -1,0 +1,76 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot use imports */
+
+// Without Nitro, MMKV keeps its data in memory.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: require('node:crypto').randomBytes,
+  randomUUID: require('node:crypto').randomUUID,
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    deleteItemAsync: async (key) => items.delete(key),
+  };
+});
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///original.heic' }] })),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera.jpg' }] })),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: jest.fn((uri) => {
+      const size = { width: 800, height: 600 };
+      const image = { ...size, release() {}, saveAsync: async () => ({ ...size, uri: `${uri}.clean.jpg` }) };
+      const context = { resize: () => context, renderAsync: async () => image, release() {} };
+      return context;
+    }),
+  },
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => 'id'),
+  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component } = require('react');
+  const { Pressable } = require('react-native');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: Pressable };
+});
+
+jest.mock('socket.io-client', () => ({ io: () => require('./fake-socket').fakeSocket }));

@@ -1,0 +1,115 @@
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CacheProvider, useOnline } from '@/api';
+import { ColorScope, shadows, usePalette, useScheme } from '@/theme';
+import { ConfirmHost } from './confirm';
+import { Icon } from './Icon';
+import { FILL } from './Overlay';
+import { Text } from './Text';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Notice({ message: { message, description, type } }: MessageComponentProps) {
+  const { top } = useSafeAreaInsets();
+  const [icon, tone] =
+    type === 'danger'
+      ? (['alert-circle', 'danger'] as const)
+      : type === 'success'
+        ? (['checkmark-circle', 'success'] as const)
+        : (['notifications', 'action'] as const);
+  return (
+    <View className="items-center px-4" style={{ paddingTop: top + 8 }}>
+      <View
+        role="alert"
+        className="w-full max-w-md flex-row items-center gap-3 rounded-lg border border-line-strong bg-card p-3"
+        style={shadows.dock}
+      >
+        <Icon name={icon} tone={tone} />
+        <View className="flex-1">
+          <Text strong variant="callout">
+            {message}
+          </Text>
+          {description ? (
+            <Text variant="note" tone="second" numberOfLines={2}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** While it shows, the strip takes the top inset from the screens below it. */
+function OfflineStrip({ children }: { children: ReactNode }) {
+  const online = useOnline();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      {!online && (
+        <View
+          role="alert"
+          className="flex-row items-center justify-center gap-2 bg-warning-tint px-4 pb-2"
+          style={{ paddingTop: insets.top + 8 }}
+        >
+          <Icon name="cloud-offline-outline" size={16} tone="warning" />
+          <Text strong variant="note" tone="warning" className="shrink">
+            You’re offline. Showing what was saved.
+          </Text>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={online ? insets : { ...insets, top: 0 }}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+/** Everything around the navigator: the cache, fonts, colors, the keyboard, the offline strip, notices and dialogs. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const [fontsLoaded, fontError] = useFonts({
+    DMSans_400Regular,
+    DMSans_600SemiBold,
+    DMSans_700Bold,
+    ...Ionicons.font,
+  });
+  const ready = fontsLoaded || fontError !== null;
+  const dark = useScheme() === 'dark';
+  const { page } = usePalette();
+  const base = dark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={FILL}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+        <ColorScope>
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          <KeyboardAvoidingView behavior="padding" style={FILL}>
+            <OfflineStrip>
+              <CacheProvider>{children}</CacheProvider>
+            </OfflineStrip>
+          </KeyboardAvoidingView>
+          <ConfirmHost />
+          <FlashMessage position="top" MessageComponent={Notice} />
+        </ColorScope>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
