@@ -12,7 +12,10 @@ export const ChatRequest = z
     text: ChatText.optional(),
     photoKeys: z.array(MediaKey).max(DRAFT_LIMITS.batch, 'Send 20 pictures at most').optional(),
     /** The last reply's `pending`, so that a short answer such as "$4" completes it. */
-    pending: z.string().max(CHAT_LIMITS.characters).optional(),
+    pending: z
+      .string()
+      .max(5 * CHAT_LIMITS.characters)
+      .optional(),
     /** The listing picked from a reply's `choices`. */
     listingId: Id.optional(),
   })

@@ -1,0 +1,80 @@
+import { LISTING_LIMITS } from '@market/contract';
+import { type OwnListing, priceWithUnit } from './own-listing';
+import { readPrice, readQuantity } from './understanding/amounts';
+import type { ChangeKind } from './understanding/examples';
+
+export type ListingChange =
+  | { kind: 'sold_out' }
+  | { kind: 'restock'; quantity?: number }
+  | { kind: 'renew' }
+  | { kind: 'set_price'; priceCents: number };
+
+/** One change to one listing, as it stood at `version`. Stored with a proposed action. */
+export type Step = ListingChange & { listingId: string; version: number };
+
+const CAN_CHANGE: Record<ChangeKind, (listing: OwnListing) => boolean> = {
+  sold_out: ({ status }) => status === 'active',
+  restock: ({ status }) => status === 'active' || status === 'sold_out',
+  renew: ({ status }) => status === 'active' || status === 'sold_out' || status === 'expired',
+  set_price: ({ type, status }) => type === 'sell' && status !== 'rejected' && status !== 'removed',
+};
+
+/** "Relist" and "put it back up" restock what is sold out, and renew what has expired. */
+function kindFor(asked: ChangeKind, wording: string, { status }: OwnListing): ChangeKind {
+  if (!/\b(?:relist|repost|reactivate|back (?:up|on))\b/.test(wording)) return asked;
+  if (asked === 'renew' && status === 'sold_out') return 'restock';
+  return asked === 'restock' && status === 'expired' && !/\d/.test(wording) ? 'renew' : asked;
+}
+
+export const canChange = (asked: ChangeKind, wording: string, listing: OwnListing) =>
+  CAN_CHANGE[kindFor(asked, wording, listing)](listing);
+
+type Worked = { change: ListingChange; summary: string } | { ask: string };
+
+function restock(wording: string, listing: OwnListing): Worked {
+  const { title, status, quantity } = listing;
+  // Whatever count a sold-out listing still holds, none of it is left.
+  const left = status === 'sold_out' ? 0 : quantity;
+  const reading = readQuantity(wording, { ...listing, quantity: left });
+  if (!reading) {
+    if (status === 'sold_out' && quantity === null) {
+      return { change: { kind: 'restock' }, summary: `Put ${title} back in stock` };
+    }
+    return { ask: `How many do you have of ${title} now?` };
+  }
+  if ('ask' in reading) return reading;
+  if (left === null && reading.adds)
+    return { ask: `You don't count the stock of ${title} yet. How many do you have in all?` };
+  return {
+    change: { kind: 'restock', quantity: reading.value },
+    summary: `Restock ${title}: ${reading.value} in stock${left ? `, from ${left}` : ''}`,
+  };
+}
+
+function reprice(wording: string, listing: OwnListing): Worked {
+  const reading = readPrice(wording, listing);
+  if ('ask' in reading) return reading;
+  const [old, next] = [listing.priceCents ?? 0, reading.value].map((cents) =>
+    priceWithUnit(cents, listing.unit),
+  );
+  if (old === next) return { ask: `The price of ${listing.title} is already ${old}. What should it be?` };
+  return {
+    change: { kind: 'set_price', priceCents: reading.value },
+    summary: `Change the price of ${listing.title} from ${old} to ${next}`,
+  };
+}
+
+/** The exact change that the wording asks of this listing, or what is still to be asked. */
+export function workOut(asked: ChangeKind, wording: string, listing: OwnListing): Worked {
+  const kind = kindFor(asked, wording, listing);
+  switch (kind) {
+    case 'sold_out':
+      return { change: { kind }, summary: `Mark ${listing.title} sold out` };
+    case 'renew':
+      return { change: { kind }, summary: `Renew ${listing.title} for ${LISTING_LIMITS.lifeDays} days` };
+    case 'restock':
+      return restock(wording, listing);
+    case 'set_price':
+      return reprice(wording, listing);
+  }
+}
