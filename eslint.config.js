@@ -5,11 +5,13 @@ import typescript from 'typescript-eslint';
 
 const FEATURES = 'server/src/features';
 
-const featuresMeetThroughIndex = readdirSync(FEATURES).map((name) => ({
-  target: `${FEATURES}/!(${name})/**/!(*.test|tables).ts`,
-  from: `${FEATURES}/${name}/**/!(index).ts`,
-  message: "Import another feature through its index. Only tables.ts may import another's tables.ts.",
-}));
+const featuresMeetThroughIndex = readdirSync(FEATURES)
+  .filter((name) => !name.includes('.'))
+  .map((name) => ({
+    target: `${FEATURES}/!(${name})/**/!(*.test|tables).ts`,
+    from: `${FEATURES}/${name}/**/!(index).ts`,
+    message: "Import another feature through its index. Only tables.ts may import another's tables.ts.",
+  }));
 
 // The app has rules of its own, in mobile/eslint.config.js.
 export default typescript.config(

@@ -11,7 +11,14 @@ import { z } from 'zod';
 export type Access = 'public' | 'account' | 'viewer' | 'neighbor' | 'staff';
 
 /** Calls a minute for one account (one address, when public) on one endpoint. */
-export const RATE_LIMITS = { read: 1200, write: 300, upload: 240, credentials: 30, outreach: 60 } as const;
+export const RATE_LIMITS = {
+  image: 6000,
+  read: 1200,
+  write: 300,
+  upload: 240,
+  credentials: 30,
+  outreach: 60,
+} as const;
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { MAX_PRICE_CENTS } from './rules/money';
 import { cleanText } from './rules/text';
 
-export const Id = z.uuid('That is not a valid id');
+export const Id = z.uuid('That is not a valid id').toLowerCase();
 export const IdParam = z.object({ id: Id });
 export const PageQuery = z.object({ cursor: z.string().max(500).optional() });
 
-/** A moment in a reply. */
-export const Instant = z.string().meta({ format: 'date-time' });
+/** A moment in a reply, which the server may give as a Date. */
+export const Instant = z
+  .union([z.string(), z.date().transform((date) => date.toISOString())])
+  .pipe(z.string().meta({ format: 'date-time' }));
 const inLivingYears = (value: string) => value >= '2000' && value < '2200';
 /** A moment in a request. */
 export const InstantInput = z.iso
@@ -57,4 +59,4 @@ export const Longitude = z.number().min(-180).max(180);
 export const Point = z.object({ lat: Latitude, lng: Longitude });
 export type Point = z.infer<typeof Point>;
 
-export const MediaKey = z.uuid('That is not an uploaded photo');
+export const MediaKey = z.uuid('That is not an uploaded photo').toLowerCase();

@@ -19,6 +19,7 @@ export const mediaApi = {
     path: '/media/:key',
     summary: 'Fetch a stored photo, uncropped, as JPEG',
     access: 'account',
+    rate: 'image',
     params: z.object({ key: MediaKey }),
     query: z.object({ size: z.enum(['feed', 'detail']).default('detail') }),
     download: true,

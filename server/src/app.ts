@@ -1,0 +1,86 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { authenticate } from './features/accounts';
+import { features } from './features';
+import { openEmbedded } from './platform/db/embedded';
+import { failureCode } from './platform/db/failures';
+import { openPostgres } from './platform/db/postgres';
+import { openFolderStore } from './platform/files/folder-store';
+import { openS3Store } from './platform/files/s3-store';
+import { createHttpServer } from './platform/http/http-server';
+import { forgetOldRequests } from './platform/http/idempotency';
+import { serveRoute } from './platform/http/serve-route';
+import { createLog } from './platform/log';
+import { createMailer } from './platform/mail';
+import { serveSockets } from './platform/realtime/serve-sockets';
+import { createSocketServer } from './platform/realtime/socket-server';
+import type { StandIn } from './platform/resources';
+import { localAddress, OperatorError, type Settings } from './platform/settings';
+import { scheduleSweeps } from './platform/sweeps';
+import { beginWork, type Services } from './platform/work';
+
+export type App = Awaited<ReturnType<typeof buildApp>>;
+
+/** Assembles a server that does not yet listen or run timed work. */
+export async function buildApp(
+  settings: Settings,
+  { clock = () => new Date(), standIns = [] as StandIn[] } = {},
+) {
+  const log = createLog(settings);
+  const database = await (settings.DATABASE_URL
+    ? openPostgres(settings.DATABASE_URL, log)
+    : openEmbedded(settings.DATA_DIR));
+  const http = await createHttpServer({ settings, log });
+  const services: Services = {
+    settings,
+    log,
+    clock,
+    db: database.db,
+    files: await (settings.S3_URL
+      ? openS3Store(settings.S3_URL)
+      : openFolderStore(join(settings.DATA_DIR, 'files'))),
+    mailer: createMailer(settings),
+    io: createSocketServer(http.server, database.pool, log),
+    listeners: features.flatMap((feature) => feature.listeners ?? []),
+    resources: new Map(standIns.map(([resource, value]) => [resource, { value, close: () => undefined }])),
+  };
+  const sweeps = [forgetOldRequests, ...features.flatMap((feature) => feature.sweeps ?? [])];
+  let stopSweeps: (() => Promise<void>) | undefined;
+
+  for (const route of features.flatMap((feature) => feature.routes ?? []))
+    serveRoute(http, services, authenticate, route);
+  serveSockets(services, authenticate, features);
+
+  return {
+    http,
+    services,
+    sweeps,
+
+    /** Returns the address that it listens at. */
+    async listen() {
+      const { HOST: host, PORT: port } = settings;
+      await http.listen({ host, port }).catch((error: Error) => {
+        const cause =
+          failureCode(error) === 'EADDRINUSE' ? 'another program is using that port' : error.message;
+        throw new OperatorError(`Cannot listen on ${host}:${port}: ${cause}. Check HOST and PORT.`);
+      });
+      const address = localAddress(host, (http.server.address() as AddressInfo).port);
+      if (settings.PUBLIC_URL === localAddress(host, 0)) settings.PUBLIC_URL = address;
+      return address;
+    },
+
+    startBackgroundWork() {
+      stopSweeps = scheduleSweeps(services, sweeps);
+      for (const { start } of features) if (start) beginWork(services).afterCommit(start);
+    },
+
+    /** Lets requests under way finish. Sockets are cut, not told to leave, so that their apps reconnect. */
+    async close() {
+      services.io.engine.close();
+      await services.io.of('/').adapter.close();
+      await Promise.all([http.close(), stopSweeps?.()]);
+      await Promise.all([...services.resources.values()].map(({ close }) => close()));
+      await database.close();
+    },
+  };
+}

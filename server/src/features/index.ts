@@ -1,0 +1,41 @@
+import type { Feature } from '../platform/feature';
+import { accountsFeature } from './accounts';
+import { assistantFeature } from './assistant';
+import { claimsFeature } from './claims';
+import { deletionFeature } from './deletion';
+import { draftsFeature } from './drafts';
+import { followingFeature } from './following';
+import { growLogsFeature } from './grow-logs';
+import { listingsFeature } from './listings';
+import { marketsFeature } from './markets';
+import { mediaFeature } from './media';
+import { messagesFeature } from './messages';
+import { moderationFeature } from './moderation';
+import { notebookFeature } from './notebook';
+import { operationsFeature } from './operations';
+import { ordersFeature } from './orders';
+import { plannerFeature } from './planner';
+import { safetyFeature } from './safety';
+import { updatesFeature } from './updates';
+
+/** Listeners run in this order. */
+export const features: Feature[] = [
+  accountsFeature,
+  mediaFeature,
+  marketsFeature,
+  listingsFeature,
+  updatesFeature,
+  followingFeature,
+  messagesFeature,
+  claimsFeature,
+  notebookFeature,
+  ordersFeature,
+  growLogsFeature,
+  draftsFeature,
+  plannerFeature,
+  assistantFeature,
+  moderationFeature,
+  safetyFeature,
+  deletionFeature,
+  operationsFeature,
+];

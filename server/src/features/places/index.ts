@@ -1,0 +1,2 @@
+export { placeOfZip, placePin, requireInUs, timeZoneAt } from './placing';
+export { allPlaces, type Place } from './zip-table';

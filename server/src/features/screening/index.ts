@@ -1,0 +1,1 @@
+export { flagInListing, flagInText } from './screen';

@@ -1,0 +1,5 @@
+import type { Feature } from '../../platform/feature';
+
+export const updatesFeature: Feature = {};
+
+export { sendNotice, type Notice } from './notices';

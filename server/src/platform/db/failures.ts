@@ -1,0 +1,10 @@
+/** The SQLSTATE or system code of a failure. Drizzle keeps it on the cause. */
+export function failureCode(error: unknown): string | undefined {
+  const { code, cause } = Object(error) as { code?: string; cause?: unknown };
+  return code ?? (cause ? failureCode(cause) : undefined);
+}
+
+export const isUniqueViolation = (error: unknown) => failureCode(error) === '23505';
+
+/** A deadlock or a serialization failure: the same transaction can simply run again. */
+export const lostRace = (error: unknown) => ['40P01', '40001'].includes(failureCode(error) ?? '');
