@@ -45,6 +45,13 @@ export const passwordResets = pgTable('password_resets', {
 
 export const blocks = pgTable(
   'blocks',
-  { blockerId: ownedByUser(), blockedId: ownedByUser(), createdAt: createdAt() },
+  {
+    blockerId: ownedByUser(),
+    blockedId: ownedByUser(),
+    /** The names that the two last knew each other by. */
+    blockerName: text(),
+    blockedName: text(),
+    createdAt: createdAt(),
+  },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)],
 );

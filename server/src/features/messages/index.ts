@@ -1,3 +1,10 @@
 import type { Feature } from '../../platform/feature';
+import { listeners } from './listeners';
+import { routes, socketMessages } from './routes';
 
-export const messagesFeature: Feature = {};
+export const messagesFeature: Feature = { routes, socketMessages, listeners };
+
+export { latestMessages, type MessageRow } from './reading';
+export { postMessage } from './sending';
+export { threads } from './tables';
+export { openThread, threadSeenBy } from './threads';
