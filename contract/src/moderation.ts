@@ -1,6 +1,4 @@
-export const moderationApi = {};
-
-export interface ModerationEvents {
-  /** The account was suspended or restored. */
-  'account.changed': Record<string, never>;
-}
+export * from './moderation/decisions';
+export * from './moderation/endpoints';
+export * from './moderation/reports';
+export * from './moderation/cases';
