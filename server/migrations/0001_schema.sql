@@ -195,6 +195,122 @@ CREATE TABLE "threads" (
 	CONSTRAINT "threads_sourceId_unique" UNIQUE("source_id")
 );
 --> statement-breakpoint
+CREATE TABLE "case_log" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "case_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"case_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"event" jsonb NOT NULL,
+	"author_id" uuid,
+	"author_name" text,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"title" text NOT NULL,
+	"complaints" jsonb NOT NULL,
+	"screening" jsonb,
+	"appeals" jsonb NOT NULL,
+	"opened_by_staff" boolean NOT NULL,
+	"version" integer NOT NULL,
+	"open" boolean NOT NULL,
+	"urgent" boolean NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"last_outcome" text,
+	"held_by" uuid,
+	"held_until" timestamp (3) with time zone,
+	CONSTRAINT "cases_targetId_targetType_unique" UNIQUE("target_id","target_type")
+);
+--> statement-breakpoint
+CREATE TABLE "decisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"moderator_id" uuid NOT NULL,
+	"moderator_name" text NOT NULL,
+	"outcome" text NOT NULL,
+	"reason" text NOT NULL,
+	"removed" boolean NOT NULL,
+	"warned" boolean NOT NULL,
+	"warned_buyers" boolean NOT NULL,
+	"suspended_until" timestamp (3) with time zone,
+	"taken" jsonb NOT NULL,
+	"appeal_text" text,
+	"appeal_answer" text,
+	"reversed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "decisions_caseId_version_unique" UNIQUE("case_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "evidence" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"report_id" uuid,
+	"owner_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"format" smallint DEFAULT 1 NOT NULL,
+	"content" jsonb NOT NULL,
+	"photos" uuid[] NOT NULL,
+	"frozen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderators" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"personal_user_id" uuid,
+	"digest_sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "queue_tallies" (
+	"shard" integer PRIMARY KEY NOT NULL,
+	"all" integer NOT NULL,
+	"urgent" integer NOT NULL,
+	"reports" integer NOT NULL,
+	"screenings" integer NOT NULL,
+	"appeals" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_links" (
+	"report_id" uuid NOT NULL,
+	"earlier_user_id" uuid NOT NULL,
+	CONSTRAINT "report_links_report_id_earlier_user_id_pk" PRIMARY KEY("report_id","earlier_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"accused_id" uuid,
+	"voice" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"text" text NOT NULL,
+	"status" text NOT NULL,
+	"outcome" text,
+	"decision_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "stock_reasons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "stock_reasons_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"outcome" text NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threat_alerts" (
+	"moderator_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threat_alerts_moderator_id_case_id_pk" PRIMARY KEY("moderator_id","case_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -250,6 +366,23 @@ ALTER TABLE "thread_sides" ADD CONSTRAINT "thread_sides_user_id_users_id_fk" FOR
 ALTER TABLE "thread_sides" ADD CONSTRAINT "thread_sides_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_log" ADD CONSTRAINT "case_log_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence" ADD CONSTRAINT "evidence_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence" ADD CONSTRAINT "evidence_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence" ADD CONSTRAINT "evidence_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderators" ADD CONSTRAINT "moderators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderators" ADD CONSTRAINT "moderators_personal_user_id_users_id_fk" FOREIGN KEY ("personal_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_earlier_user_id_users_id_fk" FOREIGN KEY ("earlier_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_decision_id_decisions_id_fk" FOREIGN KEY ("decision_id") REFERENCES "public"."decisions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -283,6 +416,27 @@ CREATE INDEX "thread_sides_other_id_user_id_index" ON "thread_sides" USING btree
 CREATE INDEX "thread_sides_unread" ON "thread_sides" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint
 CREATE INDEX "threads_listing_id_index" ON "threads" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "threads_spot_id_index" ON "threads" USING btree ("spot_id");--> statement-breakpoint
+CREATE INDEX "case_log_case_id_seq_index" ON "case_log" USING btree ("case_id","seq");--> statement-breakpoint
+CREATE INDEX "case_log_author_id_index" ON "case_log" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "cases_queue_all" ON "cases" USING btree ((not urgent),"due_at","id") WHERE open;--> statement-breakpoint
+CREATE INDEX "cases_queue_urgent" ON "cases" USING btree ((not urgent),"due_at","id") WHERE urgent;--> statement-breakpoint
+CREATE INDEX "cases_queue_reports" ON "cases" USING btree ((not urgent),"due_at","id") WHERE complaints <> '[]';--> statement-breakpoint
+CREATE INDEX "cases_queue_screenings" ON "cases" USING btree ((not urgent),"due_at","id") WHERE screening is not null;--> statement-breakpoint
+CREATE INDEX "cases_queue_appeals" ON "cases" USING btree ((not urgent),"due_at","id") WHERE appeals <> '[]';--> statement-breakpoint
+CREATE INDEX "cases_oldest" ON "cases" USING btree ("opened_at","id") WHERE open;--> statement-breakpoint
+CREATE INDEX "cases_closed" ON "cases" USING btree ("closed_at","id") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "cases_held" ON "cases" USING btree ("held_by") WHERE held_by is not null;--> statement-breakpoint
+CREATE INDEX "cases_owner_id_index" ON "cases" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "decisions_subject_id_created_at_index" ON "decisions" USING btree ("subject_id","created_at");--> statement-breakpoint
+CREATE INDEX "evidence_case_id_version_index" ON "evidence" USING btree ("case_id","version");--> statement-breakpoint
+CREATE INDEX "evidence_report_id_index" ON "evidence" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "evidence_owner_id_index" ON "evidence" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "evidence_photos" ON "evidence" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "report_links_earlier_user_id_index" ON "report_links" USING btree ("earlier_user_id");--> statement-breakpoint
+CREATE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree ("case_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_created_at_id_index" ON "reports" USING btree ("reporter_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE INDEX "reports_decision_id_index" ON "reports" USING btree ("decision_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -33,7 +33,8 @@ const queueApi = {
   listCases: endpoint({
     ...staffRead,
     path: '/staff/cases',
-    summary: 'List open cases, most urgent first. `aging` is by longest wait, and `decided` lists closed ones',
+    summary:
+      'List open cases, most urgent first. `aging` is by longest wait, and `decided` lists closed ones',
     query: PageQuery.extend({ filter: z.enum(QUEUE_FILTERS).default('all') }),
     reply: pageOf(CaseSummary),
   }),
@@ -46,7 +47,8 @@ const queueApi = {
   leaseNextCase: endpoint({
     ...staffWrite,
     path: '/staff/cases/next',
-    summary: 'Lease the most urgent free case; 204 when there is none. `swap` first gives back those you hold',
+    summary:
+      'Lease the most urgent free case; 204 when there is none. `swap` first gives back those you hold',
     body: z.object({
       lane: z.enum(QUEUE_LANES).default('all'),
       skip: z.array(Id).max(200).default([]),

@@ -21,7 +21,10 @@ export async function listingEvidence(work: Work, listing: ListingRow): Promise<
   };
 }
 
-export async function marketEvidence(work: Work, marketId: string): Promise<EvidenceOf<'market'> | undefined> {
+export async function marketEvidence(
+  work: Work,
+  marketId: string,
+): Promise<EvidenceOf<'market'> | undefined> {
   const [market] = await work.db
     .select({
       name: marketName,
