@@ -61,8 +61,8 @@ function betweenFrosts({ last, safe, first }: Frost, limits: Limits): Climate['p
   };
 }
 
-const NEEDS_WARMTH = 'Summer here is too short or too cool for it outdoors. Try a greenhouse.';
-const NEEDS_COLD = 'It needs a cooler winter than you have.';
+const NEEDS_WARMTH = 'Summer here is too short or too cool. Try a greenhouse.';
+const NEEDS_COLD = 'Winter here is too warm.';
 const needsCold = ({ autumn }: Crop) => autumn === 'needs_cold' || autumn === 'overwinters';
 const FALL_GARLIC = fixed('fall', '10-15', '11-30', '07-15');
 

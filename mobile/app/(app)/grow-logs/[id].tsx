@@ -1,0 +1,1 @@
+export { GrowLogPage as default } from '@/features/grow-logs';

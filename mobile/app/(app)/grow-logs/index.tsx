@@ -1,0 +1,1 @@
+export { GrowLogsPage as default } from '@/features/grow-logs';

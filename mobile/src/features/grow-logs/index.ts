@@ -1,0 +1,2 @@
+export { GrowLogPage } from './components/GrowLogPage';
+export { GrowLogsPage } from './components/GrowLogsPage';
