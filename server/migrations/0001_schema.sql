@@ -55,6 +55,46 @@ CREATE TABLE "claims" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "drafts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"source_photo_key" uuid,
+	"photos" uuid[] DEFAULT '{}' NOT NULL,
+	"siglip2_base_look" text,
+	"seen_as" text,
+	"item_id" text,
+	"title" text NOT NULL,
+	"variety" text,
+	"description" text NOT NULL,
+	"category_id" text NOT NULL,
+	"unit" text,
+	"suggested_price_cents" integer,
+	"price_basis" jsonb NOT NULL,
+	"confidence" text NOT NULL,
+	"alternative_ids" text[] DEFAULT '{}' NOT NULL,
+	"mixed_harvest" boolean DEFAULT false NOT NULL,
+	"like_draft_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"remembered_listing_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"listing_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "seller_memories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"item_id" text,
+	"title" text NOT NULL,
+	"variety" text,
+	"price_cents" integer,
+	"unit" text,
+	"siglip2_base_look" text,
+	"seen_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -351,6 +391,11 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "cautious_sellers" ADD CONSTRAINT "cautious_sellers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_remembered_listing_id_listings_id_fk" FOREIGN KEY ("remembered_listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_pickup_spot_id_spots_id_fk" FOREIGN KEY ("pickup_spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -393,6 +438,15 @@ CREATE INDEX "claims_listing_id_requester_id_index" ON "claims" USING btree ("li
 CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_waiting" ON "claims" USING btree ("owner_id","created_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "claims_requester_id_created_at_id_index" ON "claims" USING btree ("requester_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "drafts_owner_id_status_created_at_id_index" ON "drafts" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "drafts_source_photo_key_index" ON "drafts" USING btree ("source_photo_key");--> statement-breakpoint
+CREATE INDEX "drafts_photos" ON "drafts" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "drafts_listing_id_index" ON "drafts" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "drafts_remembered_listing_id_index" ON "drafts" USING btree ("remembered_listing_id");--> statement-breakpoint
+CREATE INDEX "drafts_closed" ON "drafts" USING btree ("created_at") WHERE status <> 'open';--> statement-breakpoint
+CREATE INDEX "seller_memories_owner_id_created_at_index" ON "seller_memories" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "seller_memories_owner_id_item_id_index" ON "seller_memories" USING btree ("owner_id","item_id");--> statement-breakpoint
+CREATE INDEX "seller_memories_listing_id_index" ON "seller_memories" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "listings_nearby" ON "listings" USING gist ("position","category_id","type","published_at",search tsvector_ops(siglen=256)) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint

@@ -20,5 +20,6 @@ export { onShelf } from './own-listings';
 export { editListing, postListing, type ListingEdit } from './posting';
 export { listingById, listingsByIds, presentListings, type ShownListing } from './present';
 export { listingColumns, type ListingRow } from './row';
+export { listingMentions } from './search-words';
 export { listings, permits } from './tables';
 export { listingOnOffer, listingOpens } from './visibility';

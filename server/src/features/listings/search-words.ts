@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { queryRows } from '../../platform/db/database';
 import type { Work } from '../../platform/work';
 import type { ListingRow } from './row';
+import { listings } from './tables';
 
 const MOST_QUERY_WORDS = 10;
 const MOST_EXPANSIONS = 12;
@@ -38,6 +39,12 @@ export function searchableWords({
 }
 
 export const searchVector = (words: string[]): SQL => sql`strip(to_tsvector('english', ${words.join(' ')}))`;
+
+/** Its text holds all the words of one of these names. */
+export function listingMentions(names: string[]): SQL {
+  const queries = names.map((name) => sql`plainto_tsquery('english', ${wordsOf(name).join(' ')})`);
+  return sql`${listings.search} @@ (${sql.join(queries, sql` || `)})`;
+}
 
 /** Rows of `word` and `stem`. A stop word has no stem. */
 const withStems = (words: string[]) =>

@@ -1,7 +1,8 @@
 import { api } from '@market/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { draftingStatus } from '../drafts';
 
 export const operationsFeature: Feature = {
-  routes: [route(api.health, () => ({ status: 'ok' as const, ai: 'unavailable' as const }))],
+  routes: [route(api.health, (work) => ({ status: 'ok' as const, ai: draftingStatus(work) }))],
 };

@@ -47,6 +47,9 @@ export async function openPictureModel(size: ModelSize, options: PictureModelOpt
     return model;
   } catch (error) {
     await model.close();
-    throw new Error(`Could not load ${networkPath}. Delete it to have it fetched again`, { cause: error });
+    throw new Error(
+      `Could not load ${networkPath}: ${(error as Error).message}. Delete it to have it fetched again`,
+      { cause: error },
+    );
   }
 }

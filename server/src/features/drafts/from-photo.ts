@@ -1,0 +1,95 @@
+import { DRAFT_LIMITS, DRAFT_REFUSALS, UNREADABLE_PHOTO } from '@market/contract';
+import { subHours } from 'date-fns';
+import { and, desc, gt } from 'drizzle-orm';
+import { Refused } from '../../platform/http/refusals';
+import type { Viewer, Work } from '../../platform/work';
+import { readStoredFile, requireOwnPhotos } from '../media';
+import { goods } from './goods';
+import { muchLike, type Seen } from './likeness';
+import { recallListing } from './memory';
+import { ownPrice } from './price-rules';
+import { recognizer, type GoodsSighting } from './recognition/recognizer';
+import { insertDraft, isOpenDraftOf } from './store';
+import { drafts, type NewDraft } from './tables';
+import { withPrice, wordsForItem } from './wording';
+
+const BATCH_HOURS = 6;
+
+export async function lookAtPhoto(work: Work, seller: Viewer, photoKey: string) {
+  await requireOwnPhotos(work, seller.id, [photoKey], 'photoKey');
+  const photo = await readStoredFile(work, photoKey, 'feed');
+  return { photo, sighting: await recognizer.of(work).recognize(seller.id, photo) };
+}
+
+/** The slow half of drafting, which holds no transaction. */
+export async function proposeFromPhoto(work: Work, seller: Viewer, photoKey: string): Promise<NewDraft> {
+  const { photo, sighting } = await lookAtPhoto(work, seller, photoKey);
+  if (sighting.kind === 'goods') return proposeFromSighting(work, seller, photoKey, photo, sighting);
+  throw new Refused(
+    422,
+    sighting.kind === 'writing' ? DRAFT_REFUSALS.priceList : DRAFT_REFUSALS.noGoods,
+    UNREADABLE_PHOTO,
+  );
+}
+
+export async function proposeFromSighting(
+  work: Work,
+  seller: Viewer,
+  photoKey: string,
+  _photo: Buffer,
+  sighting: GoodsSighting,
+): Promise<NewDraft> {
+  const { item, alternatives, look, mixedHarvest } = sighting;
+  const seen = { look, seenAs: item.id };
+  const words = (await fromMemory(work, seller, seen, sighting)) ?? {
+    ...(await withPrice(work, seller, wordsForItem(item))),
+    sure: sighting.sure,
+  };
+  const { sure, ...fields } = words;
+  return {
+    ...fields,
+    ...seen,
+    ownerId: seller.id,
+    origin: 'photo',
+    sourcePhotoKey: photoKey,
+    photos: [photoKey],
+    confidence: sure ? 'sure' : 'unsure',
+    alternativeIds: [item, ...alternatives]
+      .filter(({ title }) => title !== words.title)
+      .slice(0, DRAFT_LIMITS.alternatives)
+      .map(({ id }) => id),
+    mixedHarvest,
+  };
+}
+
+async function fromMemory(work: Work, seller: Viewer, seen: Seen, sighting: GoodsSighting) {
+  const earlier = await recallListing(work, seller.id, seen);
+  if (!earlier) return undefined;
+  const { title, variety, description, categoryId, priceCents, unit } = earlier;
+  const words = {
+    itemId: earlier.itemId ?? goods.of(work).namedIn(title)?.id ?? null,
+    title,
+    description,
+    categoryId,
+  };
+  return {
+    ...(priceCents ? { ...words, ...ownPrice(priceCents, unit) } : await withPrice(work, seller, words)),
+    variety,
+    rememberedListingId: earlier.id,
+    sure: earlier.sameScene || (sighting.sure && words.itemId === sighting.item.id),
+  };
+}
+
+export async function saveProposal(work: Work, proposal: NewDraft) {
+  const batch = await work.db
+    .select({ id: drafts.id, look: drafts.look, seenAs: drafts.seenAs })
+    .from(drafts)
+    .where(and(isOpenDraftOf(proposal.ownerId), gt(drafts.createdAt, subHours(work.now, BATCH_HOURS))))
+    .orderBy(desc(drafts.createdAt))
+    .limit(DRAFT_LIMITS.batch);
+  const alike = muchLike({ look: proposal.look ?? null, seenAs: proposal.seenAs ?? null }, batch);
+  return insertDraft(work, {
+    ...proposal,
+    likeDraftIds: alike.slice(0, DRAFT_LIMITS.merged - 1).map(({ id }) => id),
+  });
+}

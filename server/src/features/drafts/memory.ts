@@ -1,0 +1,82 @@
+import { plainWords, titleWithVariety } from '@market/contract';
+import { and, desc, eq, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
+import type { Work } from '../../platform/work';
+import { listings } from '../listings';
+import { muchLike, type Seen } from './likeness';
+import { sellerMemories } from './tables';
+
+const PHOTOS_COMPARED = 200;
+const PRICES_RECALLED = 500;
+
+/** What the seller published as these items, latest first. While a listing lasts, its present price counts. */
+export async function pricesPublished(work: Work, sellerId: string, itemIds: string[]) {
+  if (itemIds.length === 0) return [];
+  const { itemId, variety, createdAt } = sellerMemories;
+  return work.db
+    .select({
+      itemId,
+      variety,
+      createdAt,
+      priceCents: sql<number | null>`coalesce(${listings.priceCents}, ${sellerMemories.priceCents})`,
+      unit: sql<string | null>`coalesce(${listings.unit}, ${sellerMemories.unit})`,
+    })
+    .from(sellerMemories)
+    .leftJoin(listings, eq(listings.id, sellerMemories.listingId))
+    .where(and(eq(sellerMemories.ownerId, sellerId), inArray(itemId, itemIds)))
+    .orderBy(desc(createdAt))
+    .limit(PRICES_RECALLED);
+}
+export type PublishedPrice = Awaited<ReturnType<typeof pricesPublished>>[number];
+
+export const varietyKey = (name: string) => plainWords(name).join(' ');
+
+/** Each variety once, at its latest price. */
+export function varietiesIn(published: PublishedPrice[]) {
+  const latest = new Map<string, { name: string; priceCents: number | null; unit: string | null }>();
+  for (const { variety: name, priceCents, unit } of published) {
+    if (name && !latest.has(varietyKey(name))) latest.set(varietyKey(name), { name, priceCents, unit });
+  }
+  return [...latest.values()];
+}
+
+/** The seller's own listing whose photo is most like this one, with its words as they stand now. */
+export async function recallListing(work: Work, sellerId: string, seen: Seen) {
+  const { id, look, seenAs, createdAt } = sellerMemories;
+  const withListing = eq(listings.id, sellerMemories.listingId);
+  const earlier = await work.db
+    .select({ id, look, seenAs })
+    .from(sellerMemories)
+    .innerJoin(listings, withListing)
+    .where(
+      and(
+        eq(sellerMemories.ownerId, sellerId),
+        isNotNull(look),
+        notInArray(listings.status, ['rejected', 'removed']),
+      ),
+    )
+    .orderBy(desc(createdAt))
+    .limit(PHOTOS_COMPARED);
+  const [match] = muchLike(seen, earlier);
+  if (!match) return undefined;
+
+  const { title, description, categoryId, priceCents, unit } = listings;
+  const [row] = await work.db
+    .select({
+      memory: sellerMemories,
+      listing: { id: listings.id, title, description, categoryId, priceCents, unit },
+    })
+    .from(sellerMemories)
+    .innerJoin(listings, withListing)
+    .where(eq(id, match.id));
+  if (!row) return undefined;
+  const { memory, listing } = row;
+  const keptItsTitle = listing.title === titleWithVariety(memory.title, memory.variety);
+  const named = keptItsTitle ? memory : { itemId: null, title: listing.title, variety: null };
+  return {
+    ...listing,
+    itemId: named.itemId,
+    title: named.title,
+    variety: named.variety,
+    sameScene: match.sameScene,
+  };
+}
