@@ -1,7 +1,9 @@
 import { accountsApi } from './accounts';
 import { assistantApi } from './assistant';
+import { basketsApi } from './baskets';
 import { claimsApi } from './claims';
 import { draftsApi } from './drafts';
+import { dropsApi } from './drops';
 import { followingApi } from './following';
 import { growLogsApi } from './grow-logs';
 import { listingsApi } from './listings';
@@ -21,8 +23,10 @@ import { updatesApi } from './updates';
 export const api = {
   ...accountsApi,
   ...assistantApi,
+  ...basketsApi,
   ...claimsApi,
   ...draftsApi,
+  ...dropsApi,
   ...followingApi,
   ...growLogsApi,
   ...listingsApi,

@@ -37,6 +37,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "baskets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"market_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"price_cents" integer NOT NULL,
+	"listing_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cautious_sellers" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
@@ -92,6 +101,18 @@ CREATE TABLE "seller_memories" (
 	"unit" text,
 	"siglip2_base_look" text,
 	"seen_as" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"market_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"listing_ids" uuid[] NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -154,11 +175,16 @@ CREATE TABLE "markets" (
 	"owner_id" uuid NOT NULL,
 	"name" text,
 	"story" text DEFAULT '' NOT NULL,
+	"cover_key" uuid,
+	"held_words" jsonb,
+	"removed_words" jsonb,
+	"words_version" integer DEFAULT 1 NOT NULL,
 	"payment_handles" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"delivery_enabled" boolean DEFAULT false NOT NULL,
 	"delivery_radius_mi" double precision DEFAULT 5 NOT NULL,
 	"delivery_fee_cents" integer DEFAULT 0 NOT NULL,
 	"paused" boolean DEFAULT false NOT NULL,
+	"paused_at" timestamp (3) with time zone,
 	CONSTRAINT "markets_ownerId_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
@@ -388,6 +414,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "baskets" ADD CONSTRAINT "baskets_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cautious_sellers" ADD CONSTRAINT "cautious_sellers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -396,6 +423,7 @@ ALTER TABLE "drafts" ADD CONSTRAINT "drafts_remembered_listing_id_listings_id_fk
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drops" ADD CONSTRAINT "drops_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_pickup_spot_id_spots_id_fk" FOREIGN KEY ("pickup_spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -433,6 +461,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_about_user_id_users_id_fk" FOREIGN
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "baskets_market_id_index" ON "baskets" USING btree ("market_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_one_pending" ON "claims" USING btree ("listing_id","requester_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "claims_listing_id_requester_id_index" ON "claims" USING btree ("listing_id","requester_id");--> statement-breakpoint
 CREATE INDEX "claims_owner_id_created_at_id_index" ON "claims" USING btree ("owner_id","created_at","id");--> statement-breakpoint
@@ -447,6 +476,8 @@ CREATE INDEX "drafts_closed" ON "drafts" USING btree ("created_at") WHERE status
 CREATE INDEX "seller_memories_owner_id_created_at_index" ON "seller_memories" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "seller_memories_owner_id_item_id_index" ON "seller_memories" USING btree ("owner_id","item_id");--> statement-breakpoint
 CREATE INDEX "seller_memories_listing_id_index" ON "seller_memories" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "drops_market_id_ends_at_index" ON "drops" USING btree ("market_id","ends_at");--> statement-breakpoint
+CREATE INDEX "drops_ends_at_index" ON "drops" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "listings_nearby" ON "listings" USING gist ("position","category_id","type","published_at",search tsvector_ops(siglen=256)) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
@@ -462,6 +493,7 @@ CREATE INDEX "search_words_prefix" ON "search_words" USING btree ("word" text_pa
 CREATE INDEX "search_words_alike" ON "search_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "search_words_stem_index" ON "search_words" USING btree ("stem");--> statement-breakpoint
 CREATE INDEX "search_words_witness_id_index" ON "search_words" USING btree ("witness_id");--> statement-breakpoint
+CREATE INDEX "markets_cover_key_index" ON "markets" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "spots_market_id_index" ON "spots" USING btree ("market_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_check_at_index" ON "media" USING btree ("check_at");--> statement-breakpoint

@@ -1,9 +1,11 @@
 import type { Feature } from '../platform/feature';
 import { accountsFeature } from './accounts';
 import { assistantFeature } from './assistant';
+import { basketsFeature } from './baskets';
 import { claimsFeature } from './claims';
 import { deletionFeature } from './deletion';
 import { draftsFeature } from './drafts';
+import { dropsFeature } from './drops';
 import { followingFeature } from './following';
 import { growLogsFeature } from './grow-logs';
 import { listingsFeature } from './listings';
@@ -25,6 +27,8 @@ export const features: Feature[] = [
   marketsFeature,
   listingsFeature,
   updatesFeature,
+  dropsFeature,
+  basketsFeature,
   followingFeature,
   messagesFeature,
   claimsFeature,

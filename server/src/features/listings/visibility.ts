@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Viewer } from '../../platform/work';
 import { personVisible } from '../accounts';
 import { marketOpen } from '../markets';
@@ -6,11 +6,11 @@ import { listings } from './tables';
 
 // Statuses are written out, not bound, so that the planner can use the partial indexes.
 
-const sellerShows = (viewerId: string, now: Date) =>
+const sellerShows = (viewerId: string | SQLWrapper, now: Date) =>
   sql`${listings.expiresAt} > ${now} and ${personVisible(viewerId, listings.ownerId, now)} and ${marketOpen(listings.marketId)}`;
 
 /** Live, and so in this viewer's feeds, searches, map and price evidence. */
-export const listingOnOffer = (viewerId: string, now: Date): SQL =>
+export const listingOnOffer = (viewerId: string | SQLWrapper, now: Date): SQL =>
   sql`(${listings.status} = 'active' and ${sellerShows(viewerId, now)})`;
 
 /** Opens by its link: on offer or sold out, or in any state for its owner and staff. */

@@ -5,6 +5,7 @@ import { conflict, found, invalid } from '../../platform/http/refusals';
 import { defineSignal } from '../../platform/signals';
 import type { Work } from '../../platform/work';
 import { placePin, timeZoneAt } from '../places';
+import { refuseFlagged } from './flagged';
 import { drawOffset, publicPoint, type Offset } from './public-point';
 import { spots } from './tables';
 
@@ -53,6 +54,7 @@ export async function createSpot(
   if ((await work.db.$count(spots, eq(spots.marketId, marketId))) >= MAX_SPOTS) {
     throw conflict('too_many_spots', `A Market can have ${MAX_SPOTS} pickup spots at most.`);
   }
+  refuseFlagged('label', label);
   const offset = drawOffset();
   const spot = {
     marketId,
@@ -72,6 +74,7 @@ const lockSpot = async (work: Work, marketId: string, id: string) =>
 export async function updateSpot(work: Work, marketId: string, id: string, fields: Partial<SpotFields>) {
   const before = await lockSpot(work, marketId, id);
   const { label = before.label, hours, directions, zip = before.zip, lat, lng } = fields;
+  if (label !== before.label) refuseFlagged('label', label);
   const moves = zip !== before.zip || lat !== undefined || lng !== undefined;
   const changes = { label, hours, directions, ...(moves && placeColumns({ zip, lat, lng }, before)) };
   const spot = onlyRow(await work.db.update(spots).set(changes).where(eq(spots.id, id)).returning());

@@ -1,20 +1,41 @@
 import type { SpotHours } from '@market/contract';
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createdAt, primaryId } from '../../platform/db/columns';
+import { createdAt, instant, primaryId } from '../../platform/db/columns';
 import { ownedByUser } from '../accounts/tables';
 
-export const markets = pgTable('markets', {
-  id: primaryId(),
-  ownerId: ownedByUser().unique(),
-  /** Null until renamed: it is then named after its owner. */
-  name: text(),
-  story: text().notNull().default(''),
-  paymentHandles: jsonb().$type<{ label: string; value: string }[]>().notNull().default([]),
-  deliveryEnabled: boolean().notNull().default(false),
-  deliveryRadiusMi: doublePrecision().notNull().default(5),
-  deliveryFeeCents: integer().notNull().default(0),
-  paused: boolean().notNull().default(false),
-});
+/** What a review of a Market covers. */
+export interface MarketWords {
+  name: string | null;
+  story: string;
+  coverKey: string | null;
+}
+
+/** The row's own name, story and cover are always what the public sees. */
+export const markets = pgTable(
+  'markets',
+  {
+    id: primaryId(),
+    ownerId: ownedByUser().unique(),
+    /** Null until renamed: it is then named after its owner. */
+    name: text(),
+    story: text().notNull().default(''),
+    coverKey: uuid(),
+    /** The owner's latest wording, while it waits for review or after it was rejected. */
+    heldWords: jsonb().$type<MarketWords & { status: 'pending' | 'rejected'; reason: string }>(),
+    /** What staff took down. While it is set, all new wording is held. */
+    removedWords: jsonb().$type<MarketWords & { reason: string }>(),
+    /** Rises when the owner changes the name, story or cover. */
+    wordsVersion: integer().notNull().default(1),
+    paymentHandles: jsonb().$type<{ label: string; value: string }[]>().notNull().default([]),
+    deliveryEnabled: boolean().notNull().default(false),
+    deliveryRadiusMi: doublePrecision().notNull().default(5),
+    deliveryFeeCents: integer().notNull().default(0),
+    paused: boolean().notNull().default(false),
+    /** When it was last paused. */
+    pausedAt: instant(),
+  },
+  (table) => [index().on(table.coverKey)],
+);
 
 export const inMarket = () =>
   uuid()

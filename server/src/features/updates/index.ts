@@ -3,3 +3,4 @@ import type { Feature } from '../../platform/feature';
 export const updatesFeature: Feature = {};
 
 export { sendNotice, type Notice } from './notices';
+export { unreadMessagesWanted, type DigestLine } from './digest-lines';

@@ -16,5 +16,6 @@ export async function sendNotice(work: Work, notice: Notice) {
       .values({ ...notice, createdAt: work.now })
       .returning(),
   );
-  emitToUsers(work, [notice.userId], 'update.new', { id });
+  const { userId, kind, title, body, link } = notice;
+  emitToUsers(work, [userId], 'update.new', { id, kind, title, body, link });
 }
