@@ -1,0 +1,51 @@
+import { areaOf, around, type Box, heightOf, overlaps, widthOf } from './boxes';
+import { colorAt, colorDistance, eachPatch, paletteOf, type Pixels } from './pixels';
+
+/** Coarse enough that borders and letters fill no tile, and fine enough that a 2 px gutter parts two photos. */
+const TILE = 4;
+const SAME_COLOR = 6;
+const SMALLEST_SIDE = 36;
+/** Anything larger is the page itself, which must never become a listing's photo. */
+const LARGEST_SHARE = 0.6;
+
+function tilesOffBackground(pixels: Pixels, columns: number, rows: number) {
+  const whole = { left: 0, top: 0, right: pixels.width, bottom: pixels.height };
+  const backgrounds = paletteOf(pixels, whole, 5).filter(({ share }) => share > 0.02);
+  return new Uint8Array(columns * rows).map((_, tile) => {
+    const left = (tile % columns) * TILE;
+    const top = Math.floor(tile / columns) * TILE;
+    let onBackground = 0;
+    for (let step = 0; step < TILE; step++) {
+      const color = colorAt(pixels, left + step, top + step);
+      if (backgrounds.some((ground) => colorDistance(ground.color, color) <= SAME_COLOR)) onBackground++;
+    }
+    return onBackground === 0 ? 1 : 0;
+  });
+}
+
+/** A button or banner is mostly one color. */
+function isFlat(pixels: Pixels, box: Box) {
+  const palette = paletteOf(pixels, box, 3);
+  const main = palette[0]?.color ?? 0;
+  const near = palette.filter(({ color }) => colorDistance(color, main) <= SAME_COLOR);
+  return near.reduce((sum, { share }) => sum + share, 0) > 0.6;
+}
+
+/** Finds the photos on a page: solid, many-colored patches that are not its background. */
+export function findPictures(pixels: Pixels): Box[] {
+  const columns = Math.floor(pixels.width / TILE);
+  const tiles = tilesOffBackground(pixels, columns, Math.floor(pixels.height / TILE));
+
+  let pictures: Box[] = [];
+  eachPatch(tiles, columns, ({ left, top, right, bottom }, cells) => {
+    const box = { left: left * TILE, top: top * TILE, right: right * TILE, bottom: bottom * TILE };
+    const solid = cells.length * TILE * TILE > 0.4 * areaOf(box);
+    if (!solid || Math.min(widthOf(box), heightOf(box)) < SMALLEST_SIDE || isFlat(pixels, box)) return;
+    // A photo falls into pieces where it matches the background.
+    const pieces = pictures.filter((picture) => overlaps(picture, box));
+    pictures = [...pictures.filter((picture) => !pieces.includes(picture)), pieces.reduce(around, box)];
+  });
+  return pictures.filter(
+    (box) => areaOf(box) < LARGEST_SHARE * pixels.width * pixels.height && widthOf(box) < 3 * heightOf(box),
+  );
+}
