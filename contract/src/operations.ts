@@ -7,6 +7,18 @@ export const operationsApi = {
     path: '/health',
     summary: 'Whether the server is up, and whether it can draft',
     access: 'public',
-    reply: z.object({ status: z.literal('ok'), ai: z.enum(['ready', 'loading', 'unavailable']) }),
+    reply: z.object({
+      status: z.literal('ok'),
+      ai: z.enum(['ready', 'loading', 'unavailable']),
+      /** The operator's line for the top of every screen. */
+      notice: z.string().nullable(),
+    }),
+  }),
+  readiness: endpoint({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Whether the server can reach its database: 503 when not',
+    access: 'public',
+    reply: z.object({ status: z.literal('ready') }),
   }),
 };

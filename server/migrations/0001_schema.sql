@@ -377,6 +377,10 @@ CREATE TABLE "threat_alerts" (
 	CONSTRAINT "threat_alerts_moderator_id_case_id_pk" PRIMARY KEY("moderator_id","case_id")
 );
 --> statement-breakpoint
+CREATE TABLE "switches" (
+	"name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,

@@ -1,14 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { authenticate } from './features/accounts';
 import { features } from './features';
-import { openEmbedded } from './platform/db/embedded';
 import { failureCode } from './platform/db/failures';
-import { openPostgres } from './platform/db/postgres';
-import { openFolderStore } from './platform/files/folder-store';
-import { openS3Store } from './platform/files/s3-store';
 import { createHttpServer } from './platform/http/http-server';
 import { forgetOldRequests } from './platform/http/idempotency';
+import { serveMetrics } from './platform/http/metrics';
 import { serveRoute } from './platform/http/serve-route';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
@@ -16,6 +12,7 @@ import { serveSockets } from './platform/realtime/serve-sockets';
 import { createSocketServer } from './platform/realtime/socket-server';
 import type { StandIn } from './platform/resources';
 import { localAddress, OperatorError, type Settings } from './platform/settings';
+import { openDatabase, openFileStore } from './platform/stores';
 import { scheduleSweeps } from './platform/sweeps';
 import { beginWork, type Services } from './platform/work';
 
@@ -27,18 +24,14 @@ export async function buildApp(
   { clock = () => new Date(), standIns = [] as StandIn[] } = {},
 ) {
   const log = createLog(settings);
-  const database = await (settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL, log)
-    : openEmbedded(settings.DATA_DIR));
+  const database = await openDatabase(settings, log);
   const http = await createHttpServer({ settings, log });
   const services: Services = {
     settings,
     log,
     clock,
     db: database.db,
-    files: await (settings.S3_URL
-      ? openS3Store(settings.S3_URL)
-      : openFolderStore(join(settings.DATA_DIR, 'files'))),
+    files: await openFileStore(settings),
     mailer: createMailer(settings),
     io: createSocketServer(http.server, database.pool, log),
     listeners: features.flatMap((feature) => feature.listeners ?? []),
@@ -47,6 +40,7 @@ export async function buildApp(
   const sweeps = [forgetOldRequests, ...features.flatMap((feature) => feature.sweeps ?? [])];
   let stopSweeps: (() => Promise<void>) | undefined;
 
+  await serveMetrics(http, services);
   for (const route of features.flatMap((feature) => feature.routes ?? []))
     serveRoute(http, services, authenticate, route);
   serveSockets(services, authenticate, features);

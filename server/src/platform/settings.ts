@@ -34,6 +34,7 @@ const Settings = z
     SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host:465').optional(),
     MAIL_FROM: z.string().optional(),
     OPERATOR_CONTACT: z.string().optional(),
+    METRICS_TOKEN: z.string().optional(),
     SITE_NOTICE: z.string().optional(),
     RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive('must be above zero').default(1),
     LOG_LEVEL: z

@@ -80,7 +80,7 @@ export async function resolveSearch(work: Work, text: string): Promise<string | 
     sql`
     select word, stem, case when exists (select from search_words w where w.stem = typed.stem) then null else coalesce(
       (select array_agg(distinct stem) from (
-        select w.stem from search_words w where w.word ~>=~ typed.word and w.word ~<~ typed.word || chr(1114111)
+        select w.stem from search_words w where w.word ~>=~ typed.word and w.word ~<~ (typed.word || chr(1114111))
         order by length(w.word), w.word limit ${MOST_EXPANSIONS}) begun),
       (select array_agg(distinct stem) from (
         select w.stem from search_words w

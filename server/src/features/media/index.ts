@@ -14,6 +14,7 @@ export const mediaFeature: Feature = {
 
 export {
   discardMedia,
+  fileNamesOf,
   keepFile,
   readStoredFile,
   removeDueFiles,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, addHours } from 'date-fns';
 import { eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { onlyRow } from '../../platform/db/database';
+import { found } from '../../platform/http/refusals';
 import { SWEEP_BATCH } from '../../platform/sweeps';
 import type { Services, Work } from '../../platform/work';
 import { cleanPhoto, contentTypeOf } from './clean-photo';
@@ -17,6 +18,7 @@ export type StagedFile = Pick<
 export const UNUSED_UPLOAD_DAYS = 30;
 
 const fileName = (key: string, size: PhotoSize) => `${key}.${size}`;
+export const fileNamesOf = (key: string) => [fileName(key, 'detail'), fileName(key, 'feed')];
 
 async function stage(work: Work, sizes: Partial<Record<PhotoSize, Buffer>>) {
   const key = randomUUID();
@@ -56,8 +58,8 @@ export async function keepFile(work: Work, ownerId: string, staged: StagedFile) 
 }
 
 /** Checks nobody's right to it. */
-export const readStoredFile = ({ files }: Services, key: string, size: PhotoSize) =>
-  files.get(fileName(key, size));
+export const readStoredFile = async ({ files }: Services, key: string, size: PhotoSize) =>
+  found(await files.get(fileName(key, size)), 'photo');
 
 /** Drops records now; their files follow in `removeDueFiles`. */
 export async function discardMedia(work: Work, which: SQL) {
@@ -78,9 +80,7 @@ export async function removeDueFiles({ db, files, clock }: Services) {
       .where(lte(fileRemovals.dueAt, clock()))
       .limit(SWEEP_BATCH);
     if (due.length === 0) return;
-    await Promise.all(
-      due.flatMap(({ key }) => [files.remove(fileName(key, 'detail')), files.remove(fileName(key, 'feed'))]),
-    );
+    await Promise.all(due.flatMap(({ key }) => fileNamesOf(key).map(files.remove)));
     await db.delete(fileRemovals).where(
       inArray(
         fileRemovals.key,

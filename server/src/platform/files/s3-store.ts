@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { OperatorError } from '../settings';
-import type { FileStore } from './file-store';
+import { unlessMissing, type FileStore } from './file-store';
 
 /** `address` is `https://KEY:SECRET@host/bucket`, with an optional `?region=`. */
 export async function openS3Store(address: string): Promise<FileStore> {
@@ -22,10 +22,7 @@ export async function openS3Store(address: string): Promise<FileStore> {
 
   return {
     put: async (name, content) => void (await client.putObject(bucket, name, content)),
-    get: async (name) => buffer(await client.getObject(bucket, name)),
+    get: (name) => client.getObject(bucket, name).then(buffer, unlessMissing),
     remove: (name) => client.removeObject(bucket, name),
-    async *names() {
-      for await (const object of client.listObjectsV2(bucket)) yield (object as { name: string }).name;
-    },
   };
 }

@@ -9,9 +9,14 @@ const OUT_OF_SPACE = new Refused(
   'out_of_space',
   'The server is out of storage space. Nothing was saved; try again later.',
 );
-const UNREACHABLE = new Refused(503, 'unavailable', 'The server is having trouble. Try again in a moment.', {
-  retryAfterSeconds: 2,
-});
+export const UNREACHABLE = new Refused(
+  503,
+  'unavailable',
+  'The server is having trouble. Try again in a moment.',
+  {
+    retryAfterSeconds: 2,
+  },
+);
 
 const BY_CODE: Record<string, Refused> = {
   FST_REQ_FILE_TOO_LARGE: new Refused(
