@@ -9,6 +9,8 @@ import type { Pixels } from './pixels';
 export interface TextLine extends LineShape, Pick<Ink, 'contrast' | 'weight'> {
   /** Each with a confidence from 0 to 100. */
   words: { text: string; confidence: number }[];
+  /** The confidence in its least certain digit. */
+  figureConfidence: number;
 }
 
 const ROW = { height: 44, pitch: 64, margin: 16, longest: 3000 };
@@ -70,14 +72,12 @@ export async function readLines(
     .flatMap((paragraph) => paragraph.lines)
     .flatMap((line) => line.words);
 
-  return lines
-    .map(({ shape, ink: { contrast, weight } }, row) => ({
-      ...shape,
-      contrast,
-      weight,
-      words: words
-        .filter(({ bbox }) => Math.floor(((bbox.y0 + bbox.y1) / 2 - ROW.margin / 2) / ROW.pitch) === row)
-        .map(({ text, confidence }) => ({ text, confidence })),
-    }))
-    .filter((line) => line.words.length > 0);
+  return lines.flatMap(({ shape, ink: { contrast, weight } }, row) => {
+    const own = words.filter(
+      ({ bbox }) => Math.floor((bbox.y0 + bbox.y1 - ROW.margin) / 2 / ROW.pitch) === row,
+    );
+    const digits = own.flatMap(({ symbols }) => symbols).filter(({ text }) => /\d/.test(text));
+    const figureConfidence = Math.min(100, ...digits.map(({ confidence }) => confidence));
+    return own.length > 0 ? { ...shape, contrast, weight, words: own, figureConfidence } : [];
+  });
 }

@@ -10,7 +10,7 @@ export interface Phrase extends TextLine {
   unit: string | null;
 }
 
-const SURE_OF_FIGURES = 70;
+const SURE_OF_FIGURES = 90;
 const SURE_OF_WORDS = 55;
 
 const SHOP_CONTROLS =
@@ -49,9 +49,7 @@ export function phrasesOf(lines: TextLine[]): Phrase[] {
   return lines.map((line) => {
     const text = textOf(line);
     const price = readPrice(text);
-    const blurred = line.words.some(
-      (word) => /[$¢]|\d\.\d/.test(word.text) && word.confidence < SURE_OF_FIGURES,
-    );
+    const blurred = line.figureConfidence < SURE_OF_FIGURES;
     // Where other prices end in ".00", "$450" is likelier $4.50 with its point missed.
     const lostItsPoint = showsCents && /\$\d{3,}(?![\d.,])/.test(text);
     const unit = unitAlone(text);

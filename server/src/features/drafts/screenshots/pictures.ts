@@ -1,10 +1,11 @@
 import { areaOf, around, type Box, heightOf, overlaps, widthOf } from './boxes';
-import { colorAt, colorDistance, eachPatch, paletteOf, type Pixels } from './pixels';
+import { brightnessOf, colorAt, colorDistance, eachPatch, paletteOf, type Pixels } from './pixels';
 
 /** Coarse enough that borders and letters fill no tile, and fine enough that a 2 px gutter parts two photos. */
 const TILE = 4;
 const SAME_COLOR = 6;
 const SMALLEST_SIDE = 36;
+const LARGEST_LETTER = 90;
 /** Anything larger is the page itself, which must never become a listing's photo. */
 const LARGEST_SHARE = 0.6;
 
@@ -31,6 +32,17 @@ function isFlat(pixels: Pixels, box: Box) {
   return near.reduce((sum, { share }) => sum + share, 0) > 0.6;
 }
 
+/** Large bold letters fill tiles too, but hold only ink and paper. */
+function isWriting(pixels: Pixels, box: Box) {
+  if (heightOf(box) > LARGEST_LETTER) return false;
+  const tones = paletteOf(pixels, box, 2).map(({ color, share }) => ({ tone: brightnessOf(color), share }));
+  const darkest = Math.min(...tones.map(({ tone }) => tone));
+  const lightest = Math.max(...tones.map(({ tone }) => tone));
+  const margin = (lightest - darkest) / 4;
+  const between = tones.filter(({ tone }) => tone > darkest + margin && tone < lightest - margin);
+  return between.reduce((sum, { share }) => sum + share, 0) < 0.2;
+}
+
 /** Finds the photos on a page: solid, many-colored patches that are not its background. */
 export function findPictures(pixels: Pixels): Box[] {
   const columns = Math.floor(pixels.width / TILE);
@@ -40,7 +52,8 @@ export function findPictures(pixels: Pixels): Box[] {
   eachPatch(tiles, columns, ({ left, top, right, bottom }, cells) => {
     const box = { left: left * TILE, top: top * TILE, right: right * TILE, bottom: bottom * TILE };
     const solid = cells.length * TILE * TILE > 0.4 * areaOf(box);
-    if (!solid || Math.min(widthOf(box), heightOf(box)) < SMALLEST_SIDE || isFlat(pixels, box)) return;
+    if (!solid || Math.min(widthOf(box), heightOf(box)) < SMALLEST_SIDE) return;
+    if (isFlat(pixels, box) || isWriting(pixels, box)) return;
     // A photo falls into pieces where it matches the background.
     const pieces = pictures.filter((picture) => overlaps(picture, box));
     pictures = [...pictures.filter((picture) => !pieces.includes(picture)), pieces.reduce(around, box)];

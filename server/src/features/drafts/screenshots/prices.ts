@@ -49,6 +49,7 @@ const OFFER = new RegExp(
   'gi',
 );
 
+const MISREAD_SLASH = new RegExp(String.raw`(?<=\d) ?(?:\| ?|[lI])(?=${UNIT})`, 'gi');
 const NOT_FOR_GOODS =
   /\b(?:shipping|delivery|subtotal|total|orders? over|minimum|coupon|balance|under \$)|\b(?:cart|checkout)\b.*\$/i;
 const NOT_TODAYS_PRICE =
@@ -62,7 +63,9 @@ function offerIn(match: RegExpExecArray): Omit<PriceReading, 'rest'> {
   // "$4.5" has lost a digit, and "$4.5O" or "$1l" has a misread one.
   const garbled =
     /\.\d$|^\$ ?0\d/.test(amount) || /^[a-z\d]/i.test(match.input.slice(match.index + match[0].length));
-  const cents = 'cents' in read && !garbled ? read.cents : null;
+  // "$31lb" may be "$3/lb".
+  const slashAsOne = /^\$\d+1[a-z]/i.test(match[0]);
+  const cents = 'cents' in read && !garbled && !slashAsOne ? read.cents : null;
 
   const quantity = Number(count ?? size ?? 1);
   const measure = unitNamed(counted ?? sized ?? unit);
@@ -81,6 +84,7 @@ export function readPrice(line: string): PriceReading | null {
   if (NOT_FOR_GOODS.test(line.replace(/\+? ?free (?:shipping|delivery)$|add to cart/i, ''))) return null;
   const text = line
     .replace(/(?<![a-z])[S§](?=\d+\.\d\d)/g, '$')
+    .replace(MISREAD_SLASH, '/')
     .replace(NOT_TODAYS_PRICE, ' ')
     .replace(/\s+/g, ' ')
     .trim();
