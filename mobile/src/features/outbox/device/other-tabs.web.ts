@@ -1,0 +1,3 @@
+export function onChangeElsewhere(listener: () => void) {
+  window.addEventListener('storage', listener);
+}
