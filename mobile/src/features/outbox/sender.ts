@@ -21,7 +21,9 @@ async function upload(accountId: string, { id, permit, fields }: Post, file: str
   if (file !== permit?.file) return (await call(api.uploadPhoto, { file: photoFile({ uri }) }, options)).key;
 
   const form = { categoryId: fields.categoryId, expiresOn: permit.expiresOn };
-  return (await call(api.uploadPermit, { form, file: { uri, name: file, type: permit.contentType } }, options)).id;
+  return (
+    await call(api.uploadPermit, { form, file: { uri, name: file, type: permit.contentType } }, options)
+  ).id;
 }
 
 async function publish(accountId: string, post: Post) {
@@ -34,7 +36,9 @@ async function publish(accountId: string, post: Post) {
     ? await call(api.publishDraft, { params: { id: post.draftId }, body }, options)
     : await call(api.createListing, { body }, options);
   if (unattended()) {
-    notify(listing.status === 'active' ? 'Your post is live' : 'Your post is in review', { detail: listing.title });
+    notify(listing.status === 'active' ? 'Your post is live' : 'Your post is in review', {
+      detail: listing.title,
+    });
   }
   recordEvent(accountId, post.id, { kind: 'sent', listing });
   void dropOwnFiles(accountId, post);

@@ -26,7 +26,10 @@ export interface FormPost {
   permit?: ChosenPermit | null;
 }
 
-export async function keepPermit(accountId: string, { file, expiresOn }: ChosenPermit): Promise<PermitAttachment> {
+export async function keepPermit(
+  accountId: string,
+  { file, expiresOn }: ChosenPermit,
+): Promise<PermitAttachment> {
   const name = await keepOnDevice(accountId, file.uri, file.type === 'application/pdf' ? 'pdf' : 'jpg');
   return { file: name, uploadedAs: null, contentType: file.type, expiresOn: expiresOn ?? undefined };
 }
@@ -59,7 +62,10 @@ function outcomeOf(accountId: string, id: string) {
  * Gives the listing, or null when the post waits in the outbox. A prompt refusal rejects,
  * for the form to show, and leaves the outbox as it was.
  */
-export async function submitPost({ fields, photos, permit }: FormPost, replacesId?: string): Promise<Listing | null> {
+export async function submitPost(
+  { fields, photos, permit }: FormPost,
+  replacesId?: string,
+): Promise<Listing | null> {
   const accountId = currentAccount()?.id;
   if (!accountId) throw new Error('Sign in again to post this.');
   const id = newId();
@@ -76,7 +82,8 @@ export async function submitPost({ fields, photos, permit }: FormPost, replacesI
     throw new Problem(post.refusal.status, { ...post.refusal, message: post.reason ?? '' });
   }
   if (replacesId) removePost(accountId, replacesId);
-  if (!post?.listing) notify('Queued', { tone: 'info', detail: 'It will be posted as soon as the connection allows.' });
+  if (!post?.listing)
+    notify('Queued', { tone: 'info', detail: 'It will be posted as soon as the connection allows.' });
   return post?.listing ?? null;
 }
 

@@ -28,7 +28,10 @@ export function startWorker(dueJobs: (state: WorkerState) => Job[]) {
   function rest(id: string) {
     const count = (failures.get(id) ?? 0) + 1;
     failures.set(id, count);
-    timers.set(id, setTimeout(() => timers.delete(id) && pump(), backoffMs(count)));
+    timers.set(
+      id,
+      setTimeout(() => timers.delete(id) && pump(), backoffMs(count)),
+    );
   }
 
   async function pump() {
@@ -63,7 +66,7 @@ export function startWorker(dueJobs: (state: WorkerState) => Job[]) {
 
 /** `callApi` for one account's work, which must never go out under the next account's session. */
 export const callerFor =
-  (accountId: string): typeof callApi =>
+  (accountId: string) =>
   async <E extends Endpoint>(...call: Parameters<typeof callApi<E>>) => {
     if (currentAccount()?.id !== accountId) {
       throw new Problem(401, { code: 'signed_out', message: 'Sign in again to send this.' });

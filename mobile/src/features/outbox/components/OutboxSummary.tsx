@@ -8,7 +8,8 @@ import { removePost, requeuePost, usePosts } from '../posts';
 import type { Post } from '../queue';
 
 function consequenceOfRemoving({ unanswered, draftId }: Post) {
-  if (unanswered) return 'It may already have reached the server. If so, you will find it among your listings.';
+  if (unanswered)
+    return 'It may already have reached the server. If so, you will find it among your listings.';
   return draftId ? 'It goes back to being a draft in Ask AI.' : 'Its words and photos will be lost.';
 }
 
@@ -21,7 +22,8 @@ function WaitingPost({ post }: { post: Post }) {
 
   async function remove() {
     const question = { title: `Don't post “${fields.title}”?`, message: consequenceOfRemoving(post) };
-    if (await askToConfirm({ ...question, confirmLabel: "Don't post", destructive: true })) removePost(accountId, id);
+    if (await askToConfirm({ ...question, confirmLabel: "Don't post", destructive: true }))
+      removePost(accountId, id);
   }
 
   return (
@@ -36,12 +38,28 @@ function WaitingPost({ post }: { post: Post }) {
             {parked ? reason : progress}
           </Text>
         </View>
-        <IconButton icon="trash-outline" tone="second" label={`Don't post ${fields.title}`} onPress={remove} />
+        <IconButton
+          icon="trash-outline"
+          tone="second"
+          label={`Don't post ${fields.title}`}
+          onPress={remove}
+        />
       </View>
       {parked && (
         <View className="flex-row gap-2">
-          <Button small variant="secondary" label="Try again" className="flex-1" onPress={() => requeuePost(accountId, id)} />
-          <Button small label="Fix" className="flex-1" onPress={() => router.navigate(draftId ? '/ask' : `/post?fix=${id}`)} />
+          <Button
+            small
+            variant="secondary"
+            label="Try again"
+            className="flex-1"
+            onPress={() => requeuePost(accountId, id)}
+          />
+          <Button
+            small
+            label="Fix"
+            className="flex-1"
+            onPress={() => router.navigate(draftId ? '/ask' : `/post?fix=${id}`)}
+          />
         </View>
       )}
     </Card>
