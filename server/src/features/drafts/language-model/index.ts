@@ -1,0 +1,2 @@
+export { createLanguageModel, type LanguageModel } from './client';
+export type { Wording } from './wording';
