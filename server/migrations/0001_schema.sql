@@ -116,6 +116,26 @@ CREATE TABLE "drops" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "grow_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"log_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"crop" text NOT NULL,
+	"note" text NOT NULL,
+	"photos" uuid[] NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "grow_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"plot_listing_id" uuid,
+	"grower_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "grow_logs_plotListingId_growerId_unique" UNIQUE("plot_listing_id","grower_id")
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -377,6 +397,21 @@ CREATE TABLE "threat_alerts" (
 	CONSTRAINT "threat_alerts_moderator_id_case_id_pk" PRIMARY KEY("moderator_id","case_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"expense_category" text,
+	"miles" double precision,
+	"order_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "ledger_entries_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "switches" (
 	"name" text PRIMARY KEY NOT NULL
 );
@@ -428,6 +463,10 @@ ALTER TABLE "drafts" ADD CONSTRAINT "drafts_listing_id_listings_id_fk" FOREIGN K
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drops" ADD CONSTRAINT "drops_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grow_entries" ADD CONSTRAINT "grow_entries_log_id_grow_logs_id_fk" FOREIGN KEY ("log_id") REFERENCES "public"."grow_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grow_logs" ADD CONSTRAINT "grow_logs_plot_listing_id_listings_id_fk" FOREIGN KEY ("plot_listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grow_logs" ADD CONSTRAINT "grow_logs_grower_id_users_id_fk" FOREIGN KEY ("grower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grow_logs" ADD CONSTRAINT "grow_logs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_pickup_spot_id_spots_id_fk" FOREIGN KEY ("pickup_spot_id") REFERENCES "public"."spots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -460,6 +499,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KE
 ALTER TABLE "reports" ADD CONSTRAINT "reports_decision_id_decisions_id_fk" FOREIGN KEY ("decision_id") REFERENCES "public"."decisions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -482,6 +522,10 @@ CREATE INDEX "seller_memories_owner_id_item_id_index" ON "seller_memories" USING
 CREATE INDEX "seller_memories_listing_id_index" ON "seller_memories" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "drops_market_id_ends_at_index" ON "drops" USING btree ("market_id","ends_at");--> statement-breakpoint
 CREATE INDEX "drops_ends_at_index" ON "drops" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "grow_entries_log_id_date_created_at_id_index" ON "grow_entries" USING btree ("log_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "grow_entries_photos" ON "grow_entries" USING gin ("photos");--> statement-breakpoint
+CREATE INDEX "grow_logs_grower_id_index" ON "grow_logs" USING btree ("grower_id");--> statement-breakpoint
+CREATE INDEX "grow_logs_owner_id_index" ON "grow_logs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "listings_nearby" ON "listings" USING gist ("position","category_id","type","published_at",search tsvector_ops(siglen=256)) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
@@ -527,6 +571,7 @@ CREATE INDEX "reports_case_id_reporter_id_index" ON "reports" USING btree ("case
 CREATE INDEX "reports_reporter_id_created_at_id_index" ON "reports" USING btree ("reporter_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "reports_decision_id_index" ON "reports" USING btree ("decision_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_owner_id_date_created_at_id_index" ON "ledger_entries" USING btree ("owner_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

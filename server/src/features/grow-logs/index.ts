@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { listeners } from './listeners';
+import { routes } from './routes';
 
-export const growLogsFeature: Feature = {};
+export const growLogsFeature: Feature = { routes, listeners };

@@ -1,4 +1,5 @@
-import type { Coordinates, GardenPlan, GardenWindow, PlannedCrop } from '@market/contract';
+import type { GardenPlan, GardenWindow, PlannedCrop } from '@market/contract';
+import { localDay, placeOfZip } from '../places';
 import { type Climate, climateOf, type Planting } from './climates';
 import { type Crop, CROPS, type Frost, frostAt } from './reference';
 import { dateOf, YEAR_DAYS } from './year-days';
@@ -44,10 +45,9 @@ function planCrop(crop: Crop, climate: Climate, frost: Frost, year: number): Pla
   return { name: crop.name, windows, note: windows.length ? tenderNote : climate.unsuited };
 }
 
-export function planFor(
-  { zip, area, center }: { zip: string; area: string; center: Coordinates },
-  year: number,
-): GardenPlan {
+export function gardenPlan(zip: string, now: Date): GardenPlan {
+  const { area, center } = placeOfZip(zip);
+  const year = Number(localDay(zip, now).slice(0, 4));
   const frost = frostAt(zip);
   if (!frost) throw new Error(`data/planner/frost-areas.csv lacks ZIP ${zip}`);
   const climate = climateOf(frost, center);
