@@ -5,5 +5,5 @@ import { routes } from './routes';
 export const claimsFeature: Feature = { routes, listeners };
 
 export { isHeldBack } from './new-accounts';
-export { approvedClaimants, claimSeenBy, type ClaimRow } from './reading';
+export { approvedClaimants, claimSeenBy, latestClaimsFrom, type ClaimRow } from './reading';
 export { claimApproved } from './steps';

@@ -5,14 +5,11 @@ import { accountLeaving, blockWouldEnd, userBlocked } from '../accounts';
 import { listingChanged, listingDeleting } from '../listings';
 import { sendNotice } from '../updates';
 import { tellOwner, tellRequester } from './notices';
-import { involving, isPending } from './reading';
+import { involving, isPending, sentBy } from './reading';
 import { settleClaims } from './steps';
 import { claims } from './tables';
 
 const ENDED: ListingStatus[] = ['sold_out', 'expired', 'rejected', 'removed'];
-
-const sentBy = (requesterId: string, ownerId: string) =>
-  and(eq(claims.requesterId, requesterId), eq(claims.ownerId, ownerId));
 
 async function lapseClaimsOn(work: Work, listingId: string) {
   for (const claim of await settleClaims(work, eq(claims.listingId, listingId), 'lapsed')) {

@@ -14,6 +14,8 @@ const CLAIMS_A_PAGE = 30;
 // Written out, not bound, so that the planner can use the partial indexes.
 export const isPending = sql`${claims.status} = 'pending'`;
 export const involving = (userId: string) => or(eq(claims.ownerId, userId), eq(claims.requesterId, userId));
+export const sentBy = (requesterId: string, ownerId: string) =>
+  and(eq(claims.requesterId, requesterId), eq(claims.ownerId, ownerId));
 
 async function claimsSeenBy(work: Work, viewerId: string, where: SQL | undefined, limit: number) {
   const rows = await work.db
@@ -82,6 +84,9 @@ export const requestInbox = async (work: Work, ownerId: string) => ({
   waiting: await work.db.$count(claims, inTray(work, ownerId, 'waiting')),
   held: await work.db.$count(claims, inTray(work, ownerId, 'held')),
 });
+
+export const latestClaimsFrom = (work: Work, requesterId: string, ownerId: string, most: number) =>
+  claimsSeenBy(work, ownerId, sentBy(requesterId, ownerId), most);
 
 /** Everyone whose claim on this listing was approved, even if the listing has since been deleted. */
 export async function approvedClaimants(work: Work, listingId: string) {

@@ -4,7 +4,7 @@ import { routes, socketMessages } from './routes';
 
 export const messagesFeature: Feature = { routes, socketMessages, listeners };
 
-export { latestMessages, type MessageRow } from './reading';
+export { latestMessages, whereaboutsSentTo } from './reading';
 export { postMessage } from './sending';
 export { threads } from './tables';
 export { openThread, threadSeenBy } from './threads';

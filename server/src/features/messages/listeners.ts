@@ -2,6 +2,8 @@ import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { emitToUsers } from '../../platform/realtime/rooms';
 import type { Work } from '../../platform/work';
 import { accountLeaving, accountSuspended, blockWouldEnd, userBlocked } from '../accounts';
+import { unreadMessagesWanted } from '../updates';
+import { unreadBetween } from './reading';
 import { threads, threadSides } from './tables';
 
 const openBetween = ({ db }: Work, userId: string, otherId: string) =>
@@ -22,6 +24,13 @@ async function tellPartnersOf(work: Work, userId: string) {
 }
 
 export const listeners = [
+  unreadMessagesWanted.on(async (work, { userId, after, through }) =>
+    (await unreadBetween(work, userId, after, through)).map(({ threadId, senderName, count }) => ({
+      text: `${count} new ${count === 1 ? 'message' : 'messages'} from ${senderName}`,
+      link: `/messages/${threadId}`,
+    })),
+  ),
+
   blockWouldEnd.on(async (work, { blockerId, blockedId }) => {
     const open = await work.db
       .select()

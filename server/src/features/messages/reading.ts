@@ -1,12 +1,12 @@
 import { MESSAGE_LIMITS, type api, type Received } from '@market/contract';
-import { and, asc, desc, eq, gt, lt, ne, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, lt, lte, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { pageFrom, readCursor } from '../../platform/db/cursor';
 import { onlyRow } from '../../platform/db/database';
 import { found } from '../../platform/http/refusals';
 import { emitToUsers } from '../../platform/realtime/rooms';
 import type { Work } from '../../platform/work';
-import { inGoodStanding } from '../accounts';
+import { inGoodStanding, users } from '../accounts';
 import { messages, threads, threadSides } from './tables';
 
 export type MessageRow = typeof messages.$inferSelect;
@@ -59,14 +59,23 @@ export async function listMessages(
 }
 
 /** The latest messages, oldest first, with nothing withheld. The caller decides who may read them. */
-export async function latestMessages(work: Work, threadId: string, most: number, senderId?: string) {
+export async function latestMessages(work: Work, threadId: string, most: number) {
   const rows = await work.db
     .select()
     .from(messages)
-    .where(and(eq(messages.threadId, threadId), senderId ? eq(messages.senderId, senderId) : undefined))
+    .where(eq(messages.threadId, threadId))
     .orderBy(desc(messages.seq))
     .limit(most);
   return rows.reverse();
+}
+
+/** The sequence numbers of the directions and addresses that this reader was sent. */
+export async function whereaboutsSentTo({ db }: Work, readerId: string, threadId: string) {
+  const rows = await db
+    .select({ seq: messages.seq })
+    .from(messages)
+    .where(and(eq(messages.threadId, threadId), ne(messages.kind, 'text'), ne(messages.senderId, readerId)));
+  return new Set(rows.map(({ seq }) => seq));
 }
 
 export async function markRead(
@@ -98,17 +107,29 @@ export async function markRead(
   return { unreadCount };
 }
 
-/** Across all of a user's threads, or only those that were active after `since`. */
-export const countUnread = (work: Work, userId: string, since?: Date | null) =>
+const hasUnread = ({ now }: Work, userId: string) =>
+  and(eq(threadSides.userId, userId), sql`${threadSides.unreadCount} > 0`, inGoodStanding(threadSides.otherId, now));
+
+export const countUnread = (work: Work, userId: string) =>
   work.db
     .select({ unreadCount: sql<number>`coalesce(sum(${threadSides.unreadCount}), 0)::int` })
     .from(threadSides)
+    .where(hasUnread(work, userId))
+    .then(onlyRow);
+
+/** Each thread's unread messages that were sent in this span of time. */
+export const unreadBetween = (work: Work, userId: string, after: Date, through: Date) =>
+  work.db
+    .select({ threadId: threadSides.threadId, senderName: users.displayName, count: count() })
+    .from(threadSides)
+    .innerJoin(users, eq(users.id, threadSides.otherId))
+    .innerJoin(messages, and(eq(messages.threadId, threadSides.threadId), eq(messages.senderId, users.id)))
     .where(
       and(
-        eq(threadSides.userId, userId),
-        sql`${threadSides.unreadCount} > 0`,
-        inGoodStanding(threadSides.otherId, work.now),
-        since ? gt(threadSides.lastActivityAt, since) : undefined,
+        hasUnread(work, userId),
+        gt(messages.seq, threadSides.readSeq),
+        gt(messages.createdAt, after),
+        lte(messages.createdAt, through),
       ),
     )
-    .then(onlyRow);
+    .groupBy(threadSides.threadId, users.displayName);

@@ -1,0 +1,86 @@
+import { SAFETY_LIMITS, type Evidence, type EvidenceOf, type Neighbor, type ReportableType } from '@market/contract';
+import { and, eq } from 'drizzle-orm';
+import { conflict, found, notFound } from '../../platform/http/refusals';
+import type { Work } from '../../platform/work';
+import { isSuspended, nameSeenBy, userById, users } from '../accounts';
+import { claimSeenBy, latestClaimsFrom } from '../claims';
+import { listingColumns, listings } from '../listings';
+import { latestMessages, threadSeenBy } from '../messages';
+import { listingEvidence, marketEvidence } from '../moderation';
+import { hasBlocked } from './blocks';
+import { lastPublicForm, wasPublic } from './vanished-listings';
+
+// A reporter can save a copy of her evidence, so each of these gathers only what she may see.
+
+type Gather = (work: Work, reporter: Neighbor, id: string) => Promise<{ targetId: string; evidence: Evidence }>;
+type Request = EvidenceOf<'user'>['requests'][number];
+
+/** Her own block is no bar, since she could lift it and look. Theirs is, and leaves her the thread, the request and the person. */
+async function unlessHidden(work: Work, reporter: Neighbor, evidence: Evidence | undefined, thing: string) {
+  if (!evidence) throw notFound(thing);
+  const owner = await userById(work, evidence.owner.id);
+  if (isSuspended(owner, work.now) || (await hasBlocked(work, owner.id, reporter.id))) throw notFound(thing);
+  return evidence;
+}
+
+const listing: Gather = async (work, reporter, id) => {
+  const [row] = await work.db.select(listingColumns).from(listings).where(eq(listings.id, id));
+  const seen = row && wasPublic(row) ? await listingEvidence(work, row) : await lastPublicForm(work, id);
+  return { targetId: id, evidence: await unlessHidden(work, reporter, seen, 'listing') };
+};
+
+const market: Gather = async (work, reporter, id) => ({
+  targetId: id,
+  evidence: await unlessHidden(work, reporter, await marketEvidence(work, id), 'Market'),
+});
+
+const thread: Gather = async (work, reporter, id) => {
+  const { other, role, opening, createdAt } = await threadSeenBy(work, reporter.id, id);
+  if (!other.id) throw conflict('account_deleted', 'This account was deleted, along with its messages.');
+  const owner = { ...other, id: other.id };
+  const said = (await latestMessages(work, id, SAFETY_LIMITS.evidenceMessages)).map((message) => ({
+    seq: message.seq,
+    sender: message.senderId === owner.id ? owner : reporter,
+    text: message.text,
+    sentAt: message.createdAt.toISOString(),
+  }));
+  const request = { seq: 0, sender: role === 'buyer' ? reporter : owner, text: opening, sentAt: createdAt.toISOString() };
+  return {
+    targetId: id,
+    evidence: { kind: 'thread', owner, photos: [], messages: opening ? [request, ...said] : said },
+  };
+};
+
+const asRequest = (claim: { listingTitle: string; message: string; createdAt: Date }): Request => ({
+  about: claim.listingTitle,
+  message: claim.message,
+  sentAt: claim.createdAt.toISOString(),
+});
+
+/** A person, with what they lately sent the reporter. `named` is there however many came after it. */
+async function person(work: Work, reporter: Neighbor, id: string, named?: Request) {
+  const [owner] = await work.db
+    .select({ id: users.id, displayName: nameSeenBy(reporter.id, id) })
+    .from(users)
+    .where(and(eq(users.id, id), eq(users.role, 'neighbor')));
+  const latest = (await latestClaimsFrom(work, id, reporter.id, SAFETY_LIMITS.evidenceRequests)).map(asRequest);
+  const others = latest.filter(({ sentAt, about }) => sentAt !== named?.sentAt || about !== named.about);
+  const evidence: Evidence = {
+    kind: 'user',
+    owner: found(owner, 'account'),
+    photos: [],
+    requests: named ? [named, ...others] : others,
+  };
+  return { targetId: id, evidence };
+}
+
+const claim: Gather = async (work, reporter, id) => {
+  const request = await claimSeenBy(work, reporter.id, id);
+  return request.ownerId === reporter.id
+    ? person(work, reporter, request.requesterId, asRequest(request))
+    : person(work, reporter, request.ownerId);
+};
+
+const order: Gather = () => Promise.reject(notFound('order'));
+
+export const gatherEvidence: Record<ReportableType, Gather> = { listing, market, thread, user: person, claim, order };
