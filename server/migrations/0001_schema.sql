@@ -416,6 +416,15 @@ CREATE TABLE "switches" (
 	"name" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "vanished_listings" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"format" smallint DEFAULT 1 NOT NULL,
+	"evidence" jsonb NOT NULL,
+	"photos" uuid[] NOT NULL,
+	"kept_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -500,6 +509,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_decision_id_decisions_id_fk" FOREI
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vanished_listings" ADD CONSTRAINT "vanished_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -572,6 +582,9 @@ CREATE INDEX "reports_reporter_id_created_at_id_index" ON "reports" USING btree 
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "reports_decision_id_index" ON "reports" USING btree ("decision_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_id_date_created_at_id_index" ON "ledger_entries" USING btree ("owner_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "vanished_listings_owner_id_index" ON "vanished_listings" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "vanished_listings_kept_until_index" ON "vanished_listings" USING btree ("kept_until");--> statement-breakpoint
+CREATE INDEX "vanished_listings_photos" ON "vanished_listings" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -12,7 +12,8 @@ export const ask = (buyer, listing, message = 'May I have these?') =>
   buyer.call(api.createClaim, { params: { id: listing.id }, body: { message } });
 
 export const block = (blocker, blocked) => blocker.call(api.blockUser, { params: { userId: blocked.id } });
-export const unblock = (blocker, blocked) => blocker.call(api.unblockUser, { params: { userId: blocked.id } });
+export const unblock = (blocker, blocked) =>
+  blocker.call(api.unblockUser, { params: { userId: blocked.id } });
 
 /** Has `buyer` claim a new listing of `seller`'s, who approves. */
 export async function startChat(seller, buyer, fields = {}) {
@@ -31,8 +32,17 @@ export async function startChat(seller, buyer, fields = {}) {
   };
 }
 
-/** Suspends through a real case, for a day unless told otherwise. Returns the decided case. */
-export async function suspend(moderator, reporter, person, more = { suspendDays: 1 }) {
-  await reporter.call(api.createReport, { body: { targetType: 'user', targetId: person.id, reason: 'spam' } });
-  return decideOn(moderator, 'user', person.id, { outcome: 'suspend', reason: 'Spam', ...more });
+export const reportOn = (reporter, targetType, targetId, more = {}) =>
+  reporter.call(api.createReport, { body: { targetType, targetId, reason: 'harassment', ...more } });
+
+/** Opens the target's case if none is open, and decides it. */
+export async function decideOn(moderator, targetType, targetId, outcome, more = {}) {
+  const { id, version } = await moderator.call(api.openCase, { body: { targetType, targetId } });
+  return moderator.call(api.decideCase, {
+    params: { id },
+    body: { version, outcome, reason: 'Against the rules', ...more },
+  });
 }
+
+export const reverse = (moderator, { decisionId }) =>
+  moderator.call(api.reverseDecision, { params: { id: decisionId }, body: { reason: 'A mistake' } });

@@ -19,11 +19,14 @@ export const personVisible = (viewerId: string | SQLWrapper, personId: string | 
   sql`(${notBlocked(viewerId, personId)} and ${inGoodStanding(personId, now)})`;
 
 /** A person's name, which stops changing at a block so that a new one cannot cross it. Null once deleted. */
-export const nameSeenBy = (viewerId: string | SQLWrapper, personId: string | SQLWrapper) =>
-  sql<string>`coalesce(
+export function nameSeenBy(viewerId: string | SQLWrapper, personId: string | SQLWrapper) {
+  const name = sql`coalesce(
     (select b.blocked_name from blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId}),
     (select b.blocker_name from blocks b where b.blocker_id = ${personId} and b.blocked_id = ${viewerId}),
     (select u.display_name from users u where u.id = ${personId}))`;
+  // Nested, or in a one-table select Drizzle drops the columns' table names and the subqueries capture them.
+  return sql<string>`${name}`;
+}
 
 const lockUsers = (work: Work, ids: string[], strength: 'share' | 'no key update') =>
   work.db.select().from(users).where(inArray(users.id, ids)).orderBy(asc(users.id)).for(strength);

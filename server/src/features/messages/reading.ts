@@ -108,7 +108,11 @@ export async function markRead(
 }
 
 const hasUnread = ({ now }: Work, userId: string) =>
-  and(eq(threadSides.userId, userId), sql`${threadSides.unreadCount} > 0`, inGoodStanding(threadSides.otherId, now));
+  and(
+    eq(threadSides.userId, userId),
+    sql`${threadSides.unreadCount} > 0`,
+    inGoodStanding(threadSides.otherId, now),
+  );
 
 export const countUnread = (work: Work, userId: string) =>
   work.db

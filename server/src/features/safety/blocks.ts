@@ -25,7 +25,10 @@ export async function block(work: Work, blockerId: string, blockedId: string) {
   if (pair.filter(({ role }) => role === 'neighbor').length < 2) throw notFound('account');
   if (await hasBlocked(work, blockerId, blockedId)) return;
   if ((await work.db.$count(blocks, eq(blocks.blockerId, blockerId))) >= SAFETY_LIMITS.blocks)
-    throw conflict('too_many_blocks', 'You have blocked 5,000 people, which is the limit. Unblock someone first.');
+    throw conflict(
+      'too_many_blocks',
+      'You have blocked 5,000 people, which is the limit. Unblock someone first.',
+    );
 
   await work.db.insert(blocks).values({
     blockerId,
@@ -46,7 +49,11 @@ export async function unblock(work: Work, blockerId: string, blockedId: string) 
 export async function listBlocked(work: Work, blockerId: string, cursor: string | undefined) {
   const from = readCursor(cursor, TimeAndId);
   const rows = await work.db
-    .select({ id: blocks.blockedId, displayName: nameSeenBy(blockerId, blocks.blockedId), blockedAt: blocks.createdAt })
+    .select({
+      id: blocks.blockedId,
+      displayName: nameSeenBy(blockerId, blocks.blockedId),
+      blockedAt: blocks.createdAt,
+    })
     .from(blocks)
     .where(
       and(

@@ -1,4 +1,10 @@
-import { SAFETY_LIMITS, type Evidence, type EvidenceOf, type Neighbor, type ReportableType } from '@market/contract';
+import {
+  SAFETY_LIMITS,
+  type Evidence,
+  type EvidenceOf,
+  type Neighbor,
+  type ReportableType,
+} from '@market/contract';
 import { and, eq } from 'drizzle-orm';
 import { conflict, found, notFound } from '../../platform/http/refusals';
 import type { Work } from '../../platform/work';
@@ -12,7 +18,11 @@ import { lastPublicForm, wasPublic } from './vanished-listings';
 
 // A reporter can save a copy of her evidence, so each of these gathers only what she may see.
 
-type Gather = (work: Work, reporter: Neighbor, id: string) => Promise<{ targetId: string; evidence: Evidence }>;
+type Gather = (
+  work: Work,
+  reporter: Neighbor,
+  id: string,
+) => Promise<{ targetId: string; evidence: Evidence }>;
 type Request = EvidenceOf<'user'>['requests'][number];
 
 /** Her own block is no bar, since she could lift it and look. Theirs is, and leaves her the thread, the request and the person. */
@@ -44,7 +54,12 @@ const thread: Gather = async (work, reporter, id) => {
     text: message.text,
     sentAt: message.createdAt.toISOString(),
   }));
-  const request = { seq: 0, sender: role === 'buyer' ? reporter : owner, text: opening, sentAt: createdAt.toISOString() };
+  const request = {
+    seq: 0,
+    sender: role === 'buyer' ? reporter : owner,
+    text: opening,
+    sentAt: createdAt.toISOString(),
+  };
   return {
     targetId: id,
     evidence: { kind: 'thread', owner, photos: [], messages: opening ? [request, ...said] : said },
@@ -63,7 +78,9 @@ async function person(work: Work, reporter: Neighbor, id: string, named?: Reques
     .select({ id: users.id, displayName: nameSeenBy(reporter.id, id) })
     .from(users)
     .where(and(eq(users.id, id), eq(users.role, 'neighbor')));
-  const latest = (await latestClaimsFrom(work, id, reporter.id, SAFETY_LIMITS.evidenceRequests)).map(asRequest);
+  const latest = (await latestClaimsFrom(work, id, reporter.id, SAFETY_LIMITS.evidenceRequests)).map(
+    asRequest,
+  );
   const others = latest.filter(({ sentAt, about }) => sentAt !== named?.sentAt || about !== named.about);
   const evidence: Evidence = {
     kind: 'user',
@@ -83,4 +100,11 @@ const claim: Gather = async (work, reporter, id) => {
 
 const order: Gather = () => Promise.reject(notFound('order'));
 
-export const gatherEvidence: Record<ReportableType, Gather> = { listing, market, thread, user: person, claim, order };
+export const gatherEvidence: Record<ReportableType, Gather> = {
+  listing,
+  market,
+  thread,
+  user: person,
+  claim,
+  order,
+};

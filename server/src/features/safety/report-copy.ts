@@ -14,7 +14,8 @@ dt{margin-top:1rem;font-size:.85rem;font-weight:600}dd{margin:0;white-space:pre-
 img{display:block;max-width:100%;margin-top:1rem}`;
 const LEFT_OUT = '(Directions and addresses are left out of copies. The moderators have them.)';
 
-const inUtc = (instant: string | Date) => `${new Date(instant).toISOString().slice(0, 19).replace('T', ' ')} UTC`;
+const inUtc = (instant: string | Date) =>
+  `${new Date(instant).toISOString().slice(0, 19).replace('T', ' ')} UTC`;
 
 function linesOf(evidence: Evidence, privateSeqs: Set<number>): Line[] {
   switch (evidence.kind) {
@@ -60,7 +61,9 @@ async function picturesOf(work: Work, keys: string[]) {
     .where(and(inArray(media.key, keys), not(media.sealed)));
   const shown = keys.filter((key) => unsealed.some((file) => file.key === key));
   const files = await Promise.all(shown.map((key) => readStoredFile(work, key, 'detail')));
-  return files.map((file, at) => `<img alt="Photo ${at + 1}" src="data:image/jpeg;base64,${file.toString('base64')}">`);
+  return files.map(
+    (file, at) => `<img alt="Photo ${at + 1}" src="data:image/jpeg;base64,${file.toString('base64')}">`,
+  );
 }
 
 /** One file that needs no server, since an account's deletion erases the evidence here. */
@@ -70,7 +73,10 @@ export async function reportCopy(work: Work, reporterId: string, id: string): Pr
   const privateSeqs = await whereaboutsSentTo(work, reporterId, report.targetId);
   const reported = evidence
     ? [
-        listOf([['Account', `${evidence.owner.displayName} (${evidence.owner.id})`], ...linesOf(evidence, privateSeqs)]),
+        listOf([
+          ['Account', `${evidence.owner.displayName} (${evidence.owner.id})`],
+          ...linesOf(evidence, privateSeqs),
+        ]),
         ...(await picturesOf(work, evidence.photos)),
       ]
     : ['<p>The account was deleted, and the evidence with it.</p>'];

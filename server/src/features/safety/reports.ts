@@ -15,5 +15,11 @@ export async function report(
   if (target.evidence.owner.id === id) throw conflict('own_account', 'You cannot report yourself.');
   if (earlierUserId && !(await hasBlocked(work, id, earlierUserId)))
     throw invalid({ earlierUserId: 'Choose someone whom you have blocked' });
-  return fileReport(work, { ...target, reporter, reason, text: text ?? '', earlierUserId: earlierUserId ?? undefined });
+  return fileReport(work, {
+    ...target,
+    reporter,
+    reason,
+    text: text ?? '',
+    earlierUserId: earlierUserId ?? undefined,
+  });
 }

@@ -39,11 +39,13 @@ export const vanishingListeners = [
   listingChanged.on(async (work, { before, after }) => {
     if (before && after.status === 'pending_review') await remember(work, before);
     // A reporter gets a copy of the evidence, which must not bring back what staff took down.
-    if (after.status === 'removed') await work.db.delete(vanishedListings).where(eq(vanishedListings.listingId, after.id));
+    if (after.status === 'removed')
+      await work.db.delete(vanishedListings).where(eq(vanishedListings.listingId, after.id));
   }),
 
   usesMedia({
-    holds: (key) => sql`exists (select from ${vanishedListings} where ${vanishedListings.photos} @> array[${key}])`,
+    holds: (key) =>
+      sql`exists (select from ${vanishedListings} where ${vanishedListings.photos} @> array[${key}])`,
   }),
 ];
 
