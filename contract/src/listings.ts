@@ -157,15 +157,19 @@ export const FeedFilters = z.object({
 export type FeedFilters = z.infer<typeof FeedFilters>;
 
 const degrees = (limit: number) => z.coerce.number<number>().min(-limit).max(limit);
+const Bounds = z.object({ south: degrees(90), north: degrees(90), west: degrees(180), east: degrees(180) });
+
+export const MOST_COUNTED_IN_PIN = 100;
 
 /** One spot, or several that are too close to tell apart at this zoom. */
 export const MapPin = z.object({
   lat: z.number(),
   lng: z.number(),
+  /** Stops at MOST_COUNTED_IN_PIN. */
   count: z.int(),
   /** The commonest type here, for the color. */
   type: z.enum(LISTING_TYPES),
-  /** Set when all are at one spot: list them with `GET /listings?spotId=`. Otherwise zoom to `bounds`. */
+  /** Set when all are at one spot: list them with `GET /listings?spotId=`. Otherwise zoom to `bounds`, or list by them. */
   spotId: Id.nullable(),
   bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
 });
@@ -195,7 +199,12 @@ export const listingsApi = {
     path: '/listings',
     summary: 'Browse listings on offer: nearest first, or newest first without a location',
     access: 'viewer',
-    query: FeedFilters.extend({ ...PageQuery.shape, spotId: Id.optional(), marketId: Id.optional() }),
+    query: FeedFilters.extend({
+      ...PageQuery.shape,
+      ...Bounds.partial().shape,
+      spotId: Id.optional(),
+      marketId: Id.optional(),
+    }),
     reply: pageOf(Listing),
   }),
   mapListings: endpoint({
@@ -203,12 +212,7 @@ export const listingsApi = {
     path: '/map',
     summary: 'Pins for the listings in view, at most 200',
     access: 'viewer',
-    query: FeedFilters.extend({
-      south: degrees(90),
-      north: degrees(90),
-      west: degrees(180),
-      east: degrees(180),
-    }),
+    query: FeedFilters.extend(Bounds.shape),
     reply: pageOf(MapPin),
   }),
   listOwnListings: endpoint({

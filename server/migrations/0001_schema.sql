@@ -187,7 +187,8 @@ CREATE TABLE "permits" (
 CREATE TABLE "search_words" (
 	"word" text PRIMARY KEY NOT NULL,
 	"stem" text NOT NULL,
-	"witness_id" uuid NOT NULL
+	"witness_id" uuid NOT NULL,
+	"uses" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "markets" (
@@ -536,8 +537,9 @@ CREATE INDEX "grow_entries_log_id_date_created_at_id_index" ON "grow_entries" US
 CREATE INDEX "grow_entries_photos" ON "grow_entries" USING gin ("photos");--> statement-breakpoint
 CREATE INDEX "grow_logs_grower_id_index" ON "grow_logs" USING btree ("grower_id");--> statement-breakpoint
 CREATE INDEX "grow_logs_owner_id_index" ON "grow_logs" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "listings_nearby" ON "listings" USING gist ("position","category_id","type","published_at",search tsvector_ops(siglen=256)) WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_nearby" ON "listings" USING gist ("position","category_id","type","published_at",point(approx_lng, approx_lat),search tsvector_ops(siglen=256)) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_newest_by_category" ON "listings" USING btree ("category_id","published_at") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_photos" ON "listings" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_expiring" ON "listings" USING btree ("expires_at") WHERE status in ('active', 'sold_out');--> statement-breakpoint

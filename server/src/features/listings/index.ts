@@ -15,7 +15,7 @@ export {
   type ListingCause,
 } from './changes';
 export { statusAt, type LifeStep } from './life-cycle';
-export { chordFrom, listingWithin, matchingFilters } from './nearby';
+export { chordFrom, listingWithin } from './nearby';
 export { onShelf } from './own-listings';
 export { editListing, postListing, type ListingEdit } from './posting';
 export { listingById, listingsByIds, presentListings, type ShownListing } from './present';

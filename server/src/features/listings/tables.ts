@@ -77,10 +77,12 @@ export const listings = pgTable(
         table.categoryId,
         table.type,
         table.publishedAt,
+        sql`point(approx_lng, approx_lat)`,
         sql`search tsvector_ops(siglen=256)`,
       )
       .where(isActive),
     index('listings_newest').on(table.publishedAt, table.id).where(isActive),
+    index('listings_newest_by_category').on(table.categoryId, table.publishedAt).where(isActive),
     index('listings_words').using('gin', table.search).with({ fastupdate: 'off' }),
     index('listings_photos').using('gin', table.photos).with({ fastupdate: 'off' }),
     index('listings_expiring')
@@ -101,6 +103,8 @@ export const searchWords = pgTable(
     stem: text().notNull(),
     /** One listing that uses it. Only when that one changes must the word find another or go. */
     witnessId: uuid().notNull(),
+    /** How many listings have used it, until that shows it to be common. It only chooses the faster index. */
+    uses: integer().notNull().default(1),
   },
   (table) => [
     index('search_words_prefix').on(table.word.op('text_pattern_ops')),
