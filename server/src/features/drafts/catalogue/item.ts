@@ -1,4 +1,4 @@
-import { type CategoryId, readDollars, typedLine } from '@market/contract';
+import { type CategoryId, plainWords, readDollars, typedLine } from '@market/contract';
 import { z } from 'zod';
 
 export interface CatalogueItem {
@@ -73,7 +73,7 @@ export const itemFromRow = (row: z.infer<typeof CatalogueRow>, categoryId: Categ
   guidePrice: {
     cents: row.price,
     unit: row.units[0] ?? '',
-    source: row['price source'].toLowerCase() === 'estimate' ? null : row['price source'],
+    source: /^estimated?$/.test(plainWords(row['price source']).join(' ')) ? null : row['price source'],
   },
   packaged: row.packaged,
   description: row.description,

@@ -39,8 +39,8 @@ const AMOUNT = [
   String.raw`\$ ?[.,]?\d(?:[\d.,]*\d)?`,
   String.raw`(?<![\w.,])\d{1,2} ?(?:¢|cents\b)`,
   String.raw`(?<![\w.,])\d+(?:\.\d\d)? ?(?:\$(?! ?\d)|dollars?\b)`,
-  // Without a sign, only cents or a following "/lb" tell a price from a weight or a count.
-  String.raw`(?<![\w.,])\d*\.\d\d(?![\d.%]| ?(?:[l1i]bs?|oz|kg|mi|miles|am|pm)\b)`,
+  // Without a sign, only cents or a following "/lb" tell a price from a weight, a count or a rating.
+  String.raw`(?<![\w.,])\d*\.\d\d(?![\d.%]| ?\(\d+k?\)| ?(?:[l1i]bs?|oz|kg|mi|miles|am|pm|stars?)\b)`,
   String.raw`(?<![\w.,/])\d+(?= ?(?:/|per\b) ?${UNIT})`,
 ].join('|');
 const OFFER = new RegExp(
@@ -71,7 +71,8 @@ function offerIn(match: RegExpExecArray): Omit<PriceReading, 'rest'> {
   const measure = unitNamed(counted ?? sized ?? unit);
   if (quantity <= 1)
     return { cents: quantity === 1 ? cents : null, unit: measure ?? (count ? 'each' : null) };
-  if (count && cents !== null && cents % quantity === 0)
+  // Ounces give the size of one jar, where pounds give a deal.
+  if (count && measure !== 'oz' && cents !== null && cents % quantity === 0)
     return { cents: cents / quantity, unit: measure ?? 'each' };
   return { cents, unit: measure && measure !== 'each' ? `${quantity} ${measure}` : `set of ${quantity}` };
 }
