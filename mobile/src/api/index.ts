@@ -3,7 +3,7 @@ export {
   cachedItems,
   invalidate,
   keyOf,
-  queryClient,
+  queryClient, refreshStale,
   setCached,
   setCachedItems,
 } from './cache';

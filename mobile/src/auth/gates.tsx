@@ -1,14 +1,10 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { signedOutByChoice, useSignedIn } from './session';
-
-let wanted = '/';
+import { rememberHref, useSignedIn, wantedHref } from './session';
 
 function ToSignIn() {
   const [href] = useState(useUnstableGlobalHref());
-  useEffect(() => {
-    wanted = signedOutByChoice() ? '/' : href;
-  }, [href]);
+  useEffect(() => rememberHref(href), [href]);
   return <Redirect href="/sign-in" />;
 }
 
@@ -19,5 +15,5 @@ export function SignedInOnly({ children }: { children: ReactNode }) {
 
 /** Once there is a session, leads on to the remembered link. */
 export function SignedOutOnly({ children }: { children: ReactNode }) {
-  return useSignedIn() ? <Redirect href={wanted} /> : children;
+  return useSignedIn() ? <Redirect href={wantedHref()} /> : children;
 }

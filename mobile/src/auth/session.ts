@@ -22,10 +22,16 @@ useBearer.subscribe(({ token }) => {
   accountStore.clearAll();
 });
 
-let leftByChoice = false;
+/** Where signing in leads: to the link that a visitor came by, or the screen that a 401 closed. */
+const afterSignIn = { href: '/', leaving: false };
 
-/** False after a 401, when signing in again should lead back to the same screen. */
-export const signedOutByChoice = () => leftByChoice;
+export const wantedHref = () => afterSignIn.href;
+
+/** The screen that someone signed out from is not one to return to. */
+export function rememberHref(href: string) {
+  if (!afterSignIn.leaving) afterSignIn.href = href;
+  afterSignIn.leaving = false;
+}
 
 function keepAccount(account: Account) {
   accountStore.set(ACCOUNT_KEY, JSON.stringify(account));
@@ -39,14 +45,14 @@ export function saveAccount(account: Account) {
 
 export function startSession({ token, user }: { token: string; user: Account }) {
   useBearer.setState({ token: null });
-  leftByChoice = false;
+  afterSignIn.leaving = false;
   saveAccount(user);
   useBearer.setState({ token });
 }
 
 /** Forgets the session on this device. */
 export function endSession() {
-  leftByChoice = true;
+  Object.assign(afterSignIn, { href: '/', leaving: useBearer.getState().token !== null });
   useBearer.setState({ token: null });
 }
 

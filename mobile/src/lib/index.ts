@@ -4,3 +4,4 @@ export * from './navigation';
 export * from './notices';
 export * from './typed-values';
 export * from './wording';
+export * from './share';

@@ -9,6 +9,7 @@ import { Heading, Text } from './Text';
 
 /** Keeps a phone's layout, centered, in a wide browser. */
 export const COLUMN = 'w-full max-w-[640px] self-center';
+export const COLUMN_WIDTH = 640;
 const DOCK_CLEARANCE = 74;
 
 /** The tab layout gives every tab's header its icons. Null outside the tabs. */

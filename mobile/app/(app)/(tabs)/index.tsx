@@ -1,5 +1,6 @@
-import { Screen } from '@/ui';
+import { FollowingFeed } from '@/features/following';
+import { BrowsePage } from '@/features/listings';
 
-export default function Tab() {
-  return <Screen title="Browse" />;
+export default function Browse() {
+  return <BrowsePage following={<FollowingFeed />} />;
 }

@@ -1,5 +1,1 @@
-import { Screen } from '@/ui';
-
-export default function Tab() {
-  return <Screen title="Map" />;
-}
+export { MapPage as default } from '@/features/listings';

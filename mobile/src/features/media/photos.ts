@@ -60,15 +60,29 @@ export const photoFile = ({ uri }: Pick<CleanPhoto, 'uri'>): LocalFile => ({
   type: 'image/jpeg',
 });
 
-const uploadedKeys = new WeakMap<CleanPhoto, string>();
+interface Upload {
+ done: Promise<string>;
+ key?: string;
+}
+
+const uploads = new WeakMap<CleanPhoto, Upload>();
+
+export const uploadedKeyOf = (photo: AnyPhoto) => (typeof photo === 'string' ? photo : uploads.get(photo)?.key);
+
+function uploadOnce(photo: CleanPhoto) {
+  const upload: Upload = uploads.get(photo) ?? {
+    done: callApi(api.uploadPhoto, { file: photoFile(photo) }).then(
+      ({ key }) => (upload.key = key),
+      (problem) => {
+        uploads.delete(photo);
+        throw problem;
+      },
+    ),
+  };
+  uploads.set(photo, upload);
+  return upload.done;
+}
 
 /** Gives each photo's key, in order. Trying again sends only those that failed. */
 export const uploadPhotos = (photos: AnyPhoto[]) =>
-  Promise.all(
-    photos.map(async (photo) => {
-      if (typeof photo === 'string') return photo;
-      const key = uploadedKeys.get(photo) ?? (await callApi(api.uploadPhoto, { file: photoFile(photo) })).key;
-      uploadedKeys.set(photo, key);
-      return key;
-    }),
-  );
+  Promise.all(photos.map((photo) => (typeof photo === 'string' ? photo : uploadOnce(photo))));

@@ -60,11 +60,15 @@ export function FormProblem<Values extends FieldValues, Output>({
 }
 
 /** Asks before a screen with unsaved text closes. Call what it returns before leaving after a save. */
-export function useLeaveGuard(dirty: boolean) {
+export function useLeaveGuard(dirty: boolean, onDiscard?: () => unknown) {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(useSignedIn() && dirty, async ({ data }) => {
-    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!saved.current) {
+ if (!(await askToDiscard())) return;
+ onDiscard?.();
+ }
+ navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;

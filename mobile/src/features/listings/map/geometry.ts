@@ -40,11 +40,17 @@ export const centerOf = ({ south, north, west, east }: Bounds): Point => ({
 /** Within the globe, and rounded outward so that tiny moves ask for the same pins. */
 export function askableBounds({ south, north, west, east }: Bounds): Bounds {
   const edge = (degrees: number, limit: number, round: (value: number) => number) =>
-    Math.max(-limit, Math.min(limit, round(degrees * 1000) / 1000));
+    Math.max(-limit, Math.min(limit, round(degrees * 10_000) / 10_000));
   return {
     south: edge(south, 90, Math.floor),
     west: edge(west, 180, Math.floor),
     north: edge(north, 90, Math.ceil),
     east: edge(east, 180, Math.ceil),
   };
+}
+
+/** A cluster's bounds with room around them, so that no pin lands on the map's edge. */
+export function zoomTarget({ south, north, west, east }: Bounds): Bounds {
+  const margin = Math.max(north - south, east - west, 0.0004) * 0.3;
+  return { south: south - margin, north: north + margin, west: west - margin, east: east + margin };
 }

@@ -48,7 +48,7 @@ export default function LeafletMap({
     const created = L.map(element, {
       preferCanvas: true,
       minZoom: 3,
-      maxZoom: 16,
+      maxZoom: 20,
       zoomSnap: 0.25,
       zoomControl: false,
       // A zoom's animation outlives a map that is removed during it, and then throws.
@@ -57,7 +57,7 @@ export default function LeafletMap({
     });
     created.attributionControl.setPrefix(false).addAttribution('US Census Bureau, GeoNames');
     created
-      .addControl(L.control.zoom({ position: 'topright' }))
+      .addControl(L.control.zoom({ position: 'bottomright' }))
       .addControl(L.control.scale({ metric: false }));
     // A hidden tab has no size, and must keep its view for when it returns.
     const resizes = new ResizeObserver(() => element.clientHeight > 0 && created.invalidateSize());

@@ -1,0 +1,1 @@
+export { RequestResetPage as default } from '@/features/accounts';
