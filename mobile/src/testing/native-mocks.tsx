@@ -32,23 +32,26 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+/** A file in jest-expo's in-memory file system. */
+function mockFile(name) {
+  const { File, Paths } = require('expo-file-system');
+  const file = new File(Paths.cache, name);
+  file.write(name);
+  return { uri: file.uri, width: 800, height: 600 };
+}
+
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///original.heic' }] })),
-  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera.jpg' }] })),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [mockFile('original.heic')] })),
+  launchCameraAsync: jest.fn(async () => ({ assets: [mockFile('camera.jpg')] })),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: jest.fn((uri) => {
-      const size = { width: 800, height: 600 };
-      const image = { ...size, release() {}, saveAsync: async () => ({ ...size, uri: `${uri}.clean.jpg` }) };
-      const context = { resize: () => context, renderAsync: async () => image, release() {} };
-      return context;
-    }),
-  },
-}));
+jest.mock('expo-image-manipulator', () => {
+  let saved = 0;
+  const image = { width: 800, height: 600, release() {}, saveAsync: async () => mockFile(`clean-${++saved}.jpg`) };
+  const context = { resize: () => context, renderAsync: async () => image, release() {} };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: jest.fn(() => context) } };
+});
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},

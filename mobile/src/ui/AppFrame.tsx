@@ -11,13 +11,14 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CacheProvider, useOnline } from '@/api';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CacheProvider } from '@/api';
 import { ColorScope, shadows, usePalette, useScheme } from '@/theme';
 import { ConfirmHost } from './confirm';
 import { Icon } from './Icon';
 import { FILL } from './Overlay';
 import { Text } from './Text';
+import { TopStrips } from './TopStrips';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -52,31 +53,6 @@ function Notice({ message: { message, description, type } }: MessageComponentPro
   );
 }
 
-/** While it shows, the strip takes the top inset from the screens below it. */
-function OfflineStrip({ children }: { children: ReactNode }) {
-  const online = useOnline();
-  const insets = useSafeAreaInsets();
-  return (
-    <>
-      {!online && (
-        <View
-          role="alert"
-          className="flex-row items-center justify-center gap-2 bg-warning-tint px-4 pb-2"
-          style={{ paddingTop: insets.top + 8 }}
-        >
-          <Icon name="cloud-offline-outline" size={16} tone="warning" />
-          <Text strong variant="note" tone="warning" className="shrink">
-            You’re offline. Showing what was saved.
-          </Text>
-        </View>
-      )}
-      <SafeAreaInsetsContext value={online ? insets : { ...insets, top: 0 }}>
-        {children}
-      </SafeAreaInsetsContext>
-    </>
-  );
-}
-
 /** Everything around the navigator: the cache, fonts, colors, the keyboard, the offline strip, notices and dialogs. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({
@@ -102,9 +78,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <ColorScope>
           <StatusBar style={dark ? 'light' : 'dark'} />
           <KeyboardAvoidingView behavior="padding" style={FILL}>
-            <OfflineStrip>
-              <CacheProvider>{children}</CacheProvider>
-            </OfflineStrip>
+            <CacheProvider><TopStrips>{children}</TopStrips></CacheProvider>
           </KeyboardAvoidingView>
           <ConfirmHost />
           <FlashMessage position="top" MessageComponent={Notice} />
