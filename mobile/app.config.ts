@@ -11,6 +11,7 @@ export default {
   slug: 'neighborhood-marketplace',
   version: '1.0.0',
   scheme: 'neighborhood',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -19,6 +20,11 @@ export default {
   },
   android: {
     package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#2563EB',
+    },
     allowBackup: false,
     intentFilters: linkHost
       ? [
@@ -31,7 +37,7 @@ export default {
         ]
       : [],
   },
-  web: { output: 'single', name: 'Neighborhood Marketplace' },
+  web: { output: 'single', favicon: './assets/favicon.png', name: 'Neighborhood Marketplace' },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
     'expo-router',
@@ -39,7 +45,15 @@ export default {
     'expo-image',
     'expo-sharing',
     'expo-status-bar',
-    'expo-splash-screen',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F1F2F6',
+        dark: { backgroundColor: '#0A0A0A' },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     [

@@ -6,5 +6,7 @@ export default function Post() {
   const { fix, ...link } = useLocalSearchParams<{ fix?: string }>();
   const refused = usePostToFix(fix);
   if (refused === undefined) return null;
-  return <PostPage link={link} refused={refused} send={(post) => submitPost(post, refused ? fix : undefined)} />;
+  return (
+    <PostPage link={link} refused={refused} send={(post) => submitPost(post, refused ? fix : undefined)} />
+  );
 }

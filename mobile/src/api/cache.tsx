@@ -48,7 +48,10 @@ export async function invalidate(...endpoints: Endpoint[]) {
 
 /** Refetches this endpoint's reads that are on screen and no longer fresh, as on returning to a tab. */
 export const refreshStale = (endpoint: Endpoint) =>
-  void queryClient.refetchQueries({ queryKey: keyOf(endpoint), type: 'active', stale: true }, { cancelRefetch: false });
+  void queryClient.refetchQueries(
+    { queryKey: keyOf(endpoint), type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
 
 /** Writes the reply that `useApiQuery` holds for this input. */
 export function setCached<E extends Endpoint>(

@@ -3,7 +3,8 @@ export {
   cachedItems,
   invalidate,
   keyOf,
-  queryClient, refreshStale,
+  queryClient,
+  refreshStale,
   setCached,
   setCachedItems,
 } from './cache';

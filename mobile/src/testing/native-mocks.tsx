@@ -48,7 +48,12 @@ jest.mock('expo-image-picker', () => ({
 
 jest.mock('expo-image-manipulator', () => {
   let saved = 0;
-  const image = { width: 800, height: 600, release() {}, saveAsync: async () => mockFile(`clean-${++saved}.jpg`) };
+  const image = {
+    width: 800,
+    height: 600,
+    release() {},
+    saveAsync: async () => mockFile(`clean-${++saved}.jpg`),
+  };
   const context = { resize: () => context, renderAsync: async () => image, release() {} };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: jest.fn(() => context) } };
 });
@@ -73,7 +78,7 @@ jest.mock('react-native-maps', () => {
       return this.props.children;
     }
   }
-  return { __esModule: true, default: MapView, Marker: Pressable };
+  return { __esModule: true, default: MapView, Marker: (props) => <Pressable role="button" {...props} /> };
 });
 
 jest.mock('socket.io-client', () => ({ io: () => require('./fake-socket').fakeSocket }));

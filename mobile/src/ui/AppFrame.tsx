@@ -78,7 +78,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <ColorScope>
           <StatusBar style={dark ? 'light' : 'dark'} />
           <KeyboardAvoidingView behavior="padding" style={FILL}>
-            <CacheProvider><TopStrips>{children}</TopStrips></CacheProvider>
+            <CacheProvider>
+              <TopStrips>{children}</TopStrips>
+            </CacheProvider>
           </KeyboardAvoidingView>
           <ConfirmHost />
           <FlashMessage position="top" MessageComponent={Notice} />

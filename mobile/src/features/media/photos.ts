@@ -61,13 +61,14 @@ export const photoFile = ({ uri }: Pick<CleanPhoto, 'uri'>): LocalFile => ({
 });
 
 interface Upload {
- done: Promise<string>;
- key?: string;
+  done: Promise<string>;
+  key?: string;
 }
 
 const uploads = new WeakMap<CleanPhoto, Upload>();
 
-export const uploadedKeyOf = (photo: AnyPhoto) => (typeof photo === 'string' ? photo : uploads.get(photo)?.key);
+export const uploadedKeyOf = (photo: AnyPhoto) =>
+  typeof photo === 'string' ? photo : uploads.get(photo)?.key;
 
 function uploadOnce(photo: CleanPhoto) {
   const upload: Upload = uploads.get(photo) ?? {

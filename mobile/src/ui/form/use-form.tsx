@@ -65,10 +65,10 @@ export function useLeaveGuard(dirty: boolean, onDiscard?: () => unknown) {
   const saved = useRef(false);
   usePreventRemove(useSignedIn() && dirty, async ({ data }) => {
     if (!saved.current) {
- if (!(await askToDiscard())) return;
- onDiscard?.();
- }
- navigation.dispatch(data.action);
+      if (!(await askToDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;

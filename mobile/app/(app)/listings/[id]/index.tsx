@@ -18,7 +18,9 @@ export default function ListingDetail() {
           <RestockAlertAction listing={listing} />
         </>
       )}
-      safety={({ owner }) => <SafetyLinks targetType="listing" targetId={id} userId={owner.id} userName={owner.displayName} />}
+      safety={({ owner }) => (
+        <SafetyLinks targetType="listing" targetId={id} userId={owner.id} userName={owner.displayName} />
+      )}
       appeal={(listing) => <AppealAction listing={listing} />}
     />
   );

@@ -16,7 +16,11 @@ const ERASED = [
 ];
 
 /** `eraseFromDevice` removes what other features keep for the account on this device. */
-export function DeleteAccountPage({ eraseFromDevice }: { eraseFromDevice: (accountId: string) => Promise<unknown> }) {
+export function DeleteAccountPage({
+  eraseFromDevice,
+}: {
+  eraseFromDevice: (accountId: string) => Promise<unknown>;
+}) {
   const { id, email } = useAccount();
   const [typed, setTyped] = useState('');
   const deletion = useApiMutation(api.deleteMe, {
@@ -34,8 +38,24 @@ export function DeleteAccountPage({ eraseFromDevice }: { eraseFromDevice: (accou
       back="/settings"
       footer={
         <>
-          {problem && <Callout tone="danger" title={problem.offline ? "Couldn't confirm the deletion. Try again." : 'Your account was not deleted. Try again.'} message={problem.message} />}
-          <Button variant="danger" label="Delete my account" disabled={typed.trim().toUpperCase() !== WORD} busy={deletion.isPending} onPress={() => deletion.mutateAsync().catch(() => {})} />
+          {problem && (
+            <Callout
+              tone="danger"
+              title={
+                problem.offline
+                  ? "Couldn't confirm the deletion. Try again."
+                  : 'Your account was not deleted. Try again.'
+              }
+              message={problem.message}
+            />
+          )}
+          <Button
+            variant="danger"
+            label="Delete my account"
+            disabled={typed.trim().toUpperCase() !== WORD}
+            busy={deletion.isPending}
+            onPress={() => deletion.mutateAsync().catch(() => {})}
+          />
         </>
       }
     >
@@ -54,7 +74,14 @@ export function DeleteAccountPage({ eraseFromDevice }: { eraseFromDevice: (accou
         ))}
       </Card>
       <Card>
-        <Input label={`Type ${WORD} to confirm`} value={typed} onChangeText={setTyped} autoCapitalize="characters" autoCorrect={false} hint="The same email can start again later, empty." />
+        <Input
+          label={`Type ${WORD} to confirm`}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          hint="The same email can start again later, empty."
+        />
       </Card>
     </Screen>
   );

@@ -17,10 +17,19 @@ export function ProfilePage() {
     goBack('/settings');
   });
   return (
-    <Screen title="Profile" back="/settings" footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}>
+    <Screen
+      title="Profile"
+      back="/settings"
+      footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}
+    >
       <Card className="gap-2">
         <TextField control={control} name="displayName" {...NAME_INPUT} />
-        <TextField control={control} name="zip" {...ZIP_INPUT} hint="It centers Browse and the map when location is off." />
+        <TextField
+          control={control}
+          name="zip"
+          {...ZIP_INPUT}
+          hint="It centers Browse and the map when location is off."
+        />
       </Card>
       <FormProblem control={control} />
     </Screen>

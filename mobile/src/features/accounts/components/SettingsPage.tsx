@@ -28,12 +28,18 @@ function LocationSetting() {
       <Toggle
         className="px-4"
         label="Use my location"
-        detail={approxLat === null ? `Off. Listings near ZIP ${zip} show newest first.` : 'Listings show nearest first.'}
+        detail={
+          approxLat === null
+            ? `Off. Listings near ZIP ${zip} show newest first.`
+            : 'Listings show nearest first.'
+        }
         value={approxLat !== null}
         disabled={busy}
         onChange={(on) => {
           setBusy(true);
-          void share(on).catch(notifyProblem).finally(() => setBusy(false));
+          void share(on)
+            .catch(notifyProblem)
+            .finally(() => setBusy(false));
         }}
       />
     </RowGroup>
@@ -47,7 +53,12 @@ export function SettingsPage() {
   return (
     <Screen title="Settings">
       <RowGroup>
-        <Row leading={<Avatar name={displayName} size={52} />} label={displayName} detail={trading ? `${email}\n${area} ${zip}` : email} href={trading ? '/settings/profile' : undefined} />
+        <Row
+          leading={<Avatar name={displayName} size={52} />}
+          label={displayName}
+          detail={trading ? `${email}\n${area} ${zip}` : email}
+          href={trading ? '/settings/profile' : undefined}
+        />
         <Row icon="key-outline" label="Password" href="/settings/password" />
       </RowGroup>
       {trading && (
@@ -56,7 +67,11 @@ export function SettingsPage() {
           <RowGroup title="Buying">
             <Row icon="receipt-outline" label="My orders" href="/orders" />
             <Row icon="hand-left-outline" label="My requests" href="/requests" />
-            <Row icon="notifications-outline" label="Notifications and following" href="/settings/following" />
+            <Row
+              icon="notifications-outline"
+              label="Notifications and following"
+              href="/settings/following"
+            />
           </RowGroup>
           <RowGroup title="Safety">
             <Row icon="ban-outline" label="Blocked users" href="/settings/blocked" />
@@ -66,7 +81,12 @@ export function SettingsPage() {
       )}
       <RowGroup title="Appearance">
         <View className="p-2">
-          <Segments label="Appearance" options={APPEARANCES} value={appearance} onChange={(choice) => useAppearance.setState({ choice })} />
+          <Segments
+            label="Appearance"
+            options={APPEARANCES}
+            value={appearance}
+            onChange={(choice) => useAppearance.setState({ choice })}
+          />
         </View>
       </RowGroup>
       <RowGroup title="About">
@@ -76,7 +96,9 @@ export function SettingsPage() {
       </RowGroup>
       <RowGroup>
         <Row icon="log-out-outline" label="Sign out" onPress={signOut} />
-        {role === 'neighbor' && <Row destructive icon="trash-outline" label="Delete Account" href="/settings/delete-account" />}
+        {role === 'neighbor' && (
+          <Row destructive icon="trash-outline" label="Delete Account" href="/settings/delete-account" />
+        )}
       </RowGroup>
     </Screen>
   );

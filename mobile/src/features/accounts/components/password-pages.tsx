@@ -14,7 +14,13 @@ export function RequestResetPage() {
   return (
     <AccountFrame title="Forgot password" subtitle="We'll email you a link to choose a new one.">
       <TextField control={control} name="email" {...EMAIL_INPUT} onSubmitEditing={send} />
-      {request.isSuccess && <Callout tone="success" title="Check your email" message={`If ${request.variables?.body.email} has an account, a link is on its way. It works for an hour.`} />}
+      {request.isSuccess && (
+        <Callout
+          tone="success"
+          title="Check your email"
+          message={`If ${request.variables?.body.email} has an account, a link is on its way. It works for an hour.`}
+        />
+      )}
       <FormProblem control={control} />
       <Button label="Email me a link" busy={formState.isSubmitting} onPress={send} />
       <Button role="link" variant="plain" label="Back to sign in" onPress={() => goBack('/sign-in')} />
@@ -31,23 +37,55 @@ export function NewPasswordPage({ token }: { token: string }) {
   });
   return (
     <AccountFrame title="New password" subtitle="Choosing one signs you out everywhere else.">
-      <TextField control={control} name="password" label="New password" {...NEW_PASSWORD_INPUT} onSubmitEditing={save} />
+      <TextField
+        control={control}
+        name="password"
+        label="New password"
+        {...NEW_PASSWORD_INPUT}
+        onSubmitEditing={save}
+      />
       <FormProblem control={control} />
       <Button label="Save and sign in" busy={formState.isSubmitting} onPress={save} />
-      <Button role="link" variant="plain" label="Ask for a new link" onPress={() => router.replace('/forgot-password')} />
+      <Button
+        role="link"
+        variant="plain"
+        label="Ask for a new link"
+        onPress={() => router.replace('/forgot-password')}
+      />
     </AccountFrame>
   );
 }
 
 export function PasswordPage() {
-  const { control, submit, formState } = useSchemaForm(api.changePassword.body, { currentPassword: '', password: '' });
-  const change = useApiMutation(api.changePassword, { success: 'Password changed', onSuccess: () => goBack('/settings') });
+  const { control, submit, formState } = useSchemaForm(api.changePassword.body, {
+    currentPassword: '',
+    password: '',
+  });
+  const change = useApiMutation(api.changePassword, {
+    success: 'Password changed',
+    onSuccess: () => goBack('/settings'),
+  });
   const save = submit((body) => change.mutateAsync({ body }));
   return (
-    <Screen title="Password" back="/settings" footer={<Button label="Change password" busy={formState.isSubmitting} onPress={save} />}>
+    <Screen
+      title="Password"
+      back="/settings"
+      footer={<Button label="Change password" busy={formState.isSubmitting} onPress={save} />}
+    >
       <Card className="gap-2">
-        <TextField control={control} name="currentPassword" label="Current password" {...CURRENT_PASSWORD_INPUT} />
-        <TextField control={control} name="password" label="New password" {...NEW_PASSWORD_INPUT} onSubmitEditing={save} />
+        <TextField
+          control={control}
+          name="currentPassword"
+          label="Current password"
+          {...CURRENT_PASSWORD_INPUT}
+        />
+        <TextField
+          control={control}
+          name="password"
+          label="New password"
+          {...NEW_PASSWORD_INPUT}
+          onSubmitEditing={save}
+        />
         <Text variant="label" tone="second">
           Your other devices will be signed out.
         </Text>

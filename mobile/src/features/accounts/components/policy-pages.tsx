@@ -1,21 +1,31 @@
 import { Card, Heading, Screen, Text } from '@/ui';
 
 const TERMS = {
-  'A place to meet, not a store': 'Neighborhood Marketplace lets people in the United States list goods for one another. It is not a party to any sale, trade or plot agreement. It handles no money and takes no cut.',
-  'Sellers follow their own laws': 'You are responsible for the food, labeling, permit and tax laws where you live. A review by a moderator is no inspection, and no promise that something is safe or legal.',
-  'No abuse': 'Harassment, threats, scams, spam and prohibited goods are forbidden. Moderators can remove what you post and suspend your account. They tell you why, and you can appeal.',
-  'What you post': 'Your words and photos stay yours. You allow the marketplace to store them and show them to other members. Post only what you have the right to post.',
-  'AI drafts': 'A draft, a price or an answer from the AI can be wrong. Nothing is published or changed until you confirm it.',
+  'A place to meet, not a store':
+    'Neighborhood Marketplace lets people in the United States list goods for one another. It is not a party to any sale, trade or plot agreement. It handles no money and takes no cut.',
+  'Sellers follow their own laws':
+    'You are responsible for the food, labeling, permit and tax laws where you live. A review by a moderator is no inspection, and no promise that something is safe or legal.',
+  'No abuse':
+    'Harassment, threats, scams, spam and prohibited goods are forbidden. Moderators can remove what you post and suspend your account. They tell you why, and you can appeal.',
+  'What you post':
+    'Your words and photos stay yours. You allow the marketplace to store them and show them to other members. Post only what you have the right to post.',
+  'AI drafts':
+    'A draft, a price or an answer from the AI can be wrong. Nothing is published or changed until you confirm it.',
 };
 
 const PRIVACY = {
-  'What neighbors see': 'Your display name, your Market and your listings, with a town and an approximate point. They never see your email, your exact location or whom you follow.',
-  'Your location': 'Sharing it is optional, and it is read only while the app is open. It is rounded to about half a mile before it leaves your device. The exact pin of a pickup spot is stored on the server and shown to nobody.',
-  'Addresses': 'A delivery address reaches the seller only after they accept your order, in your private chat.',
-  'Photos and permits': 'Location and other metadata are removed from photos before upload, and again on the server. Only you and the moderators can see a permit or an unpublished photo.',
-  'Messages': 'Moderators read a conversation only when one of its two people reports it.',
-  'No tracking': "There are no ads and no analytics. The AI runs on the marketplace's own server, unless its operator has connected another. On a phone, the map is drawn by Apple or Google.",
-  'Leaving': 'Delete Account, in Settings, erases your records and files. The people you dealt with keep their own messages and Notebook amounts.',
+  'What neighbors see':
+    'Your display name, your Market and your listings, with a town and an approximate point. They never see your email, your exact location or whom you follow.',
+  'Your location':
+    'Sharing it is optional, and it is read only while the app is open. It is rounded to about half a mile before it leaves your device. The exact pin of a pickup spot is stored on the server and shown to nobody.',
+  Addresses: 'A delivery address reaches the seller only after they accept your order, in your private chat.',
+  'Photos and permits':
+    'Location and other metadata are removed from photos before upload, and again on the server. Only you and the moderators can see a permit or an unpublished photo.',
+  Messages: 'Moderators read a conversation only when one of its two people reports it.',
+  'No tracking':
+    "There are no ads and no analytics. The AI runs on the marketplace's own server, unless its operator has connected another. On a phone, the map is drawn by Apple or Google.",
+  Leaving:
+    'Delete Account, in Settings, erases your records and files. The people you dealt with keep their own messages and Notebook amounts.',
 };
 
 function Policy({ title, parts }: { title: string; parts: Record<string, string> }) {

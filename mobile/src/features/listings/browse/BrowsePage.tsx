@@ -30,7 +30,10 @@ function NothingNearby() {
       message={narrowed ? 'Or try fewer words and filters.' : 'Or be the first here to post something.'}
       action={
         radiusMi
-          ? { label: wider ? `Widen to ${wider} mi` : 'Search nationwide', onPress: () => setFilters({ radiusMi: wider }) }
+          ? {
+              label: wider ? `Widen to ${wider} mi` : 'Search nationwide',
+              onPress: () => setFilters({ radiusMi: wider }),
+            }
           : undefined
       }
     >
@@ -45,10 +48,23 @@ function Toolbar({ count, more }: { count: number; more: boolean }) {
   return (
     <View className="-mr-2 flex-row items-center">
       <Text variant="note" tone="second" className="flex-1">
-        {more ? `${count}+ listings` : countOf(count, 'listing')} · {located ? 'nearest first' : 'newest first'}
+        {more ? `${count}+ listings` : countOf(count, 'listing')} ·{' '}
+        {located ? 'nearest first' : 'newest first'}
       </Text>
-      {!located && <IconButton icon="locate-outline" label="Turn on location in Settings" tone="action" onPress={() => router.push('/settings')} />}
-      <IconButton icon={compact ? 'albums-outline' : 'list-outline'} label={compact ? 'Show as cards' : 'Show as rows'} tone="second" onPress={() => setFilters({ compact: !compact })} />
+      {!located && (
+        <IconButton
+          icon="locate-outline"
+          label="Turn on location in Settings"
+          tone="action"
+          onPress={() => router.push('/settings')}
+        />
+      )}
+      <IconButton
+        icon={compact ? 'albums-outline' : 'list-outline'}
+        label={compact ? 'Show as cards' : 'Show as rows'}
+        tone="second"
+        onPress={() => setFilters({ compact: !compact })}
+      />
     </View>
   );
 }
@@ -70,7 +86,9 @@ function NearbyFeed() {
         renderItem={compact ? asRow : asCard}
         getItemType={withOrWithoutPhoto}
         gap={compact ? 12 : 16}
-        header={feed.items.length > 0 ? <Toolbar count={feed.items.length} more={feed.hasNextPage} /> : undefined}
+        header={
+          feed.items.length > 0 ? <Toolbar count={feed.items.length} more={feed.hasNextPage} /> : undefined
+        }
         skeleton={<ListingSkeletons rows={compact} />}
         empty={<NothingNearby />}
       />
@@ -83,7 +101,12 @@ export function BrowsePage({ following }: { following: ReactNode }) {
   return (
     <Screen title="Browse" scroll={false}>
       <View className="px-4 pb-2">
-        <Segments label="Listings to show" options={VIEWS} value={view} onChange={(next) => router.setParams({ view: next })} />
+        <Segments
+          label="Listings to show"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => router.setParams({ view: next })}
+        />
       </View>
       {view === 'following' ? following : <NearbyFeed />}
     </Screen>

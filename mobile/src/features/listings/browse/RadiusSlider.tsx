@@ -9,7 +9,13 @@ import { radiusLabel } from './filters';
 const STEPS = [...RADIUS_STEPS_MI, null];
 
 /** The labels under the slider can be tapped too, and are what a screen reader or keyboard uses. */
-export function RadiusSlider({ value, onChange }: { value: number | null; onChange: (miles: number | null) => void }) {
+export function RadiusSlider({
+  value,
+  onChange,
+}: {
+  value: number | null;
+  onChange: (miles: number | null) => void;
+}) {
   const palette = usePalette();
   const { approxLat, zip } = useAccount();
   const origin = approxLat === null ? `ZIP ${zip}` : 'you';
@@ -33,7 +39,14 @@ export function RadiusSlider({ value, onChange }: { value: number | null; onChan
       </View>
       <View role="radiogroup" aria-label="Radius" className="-mt-2 flex-row">
         {STEPS.map((miles) => (
-          <Touchable key={miles} role="radio" aria-label={radiusLabel(miles)} aria-checked={miles === value} onPress={() => onChange(miles)} className="min-h-11 flex-1 items-center justify-center">
+          <Touchable
+            key={miles}
+            role="radio"
+            aria-label={radiusLabel(miles)}
+            aria-checked={miles === value}
+            onPress={() => onChange(miles)}
+            className="min-h-11 flex-1 items-center justify-center"
+          >
             <Text variant="label" strong={miles === value} tone={miles === value ? 'action' : 'second'}>
               {miles ?? 'US'}
             </Text>

@@ -31,7 +31,9 @@ export function ListingText({ listing }: { listing: Described }) {
       {description ? <Passage title="About" text={description} /> : null}
       {always || ingredients ? <Passage title="Ingredients" text={ingredients} /> : null}
       {always || allergens ? <Passage title="Allergens" text={allergens} /> : null}
-      {availableFrom && availableUntil ? <Passage title="Available" text={`${showDay(availableFrom)} to ${showDay(availableUntil)}`} /> : null}
+      {availableFrom && availableUntil ? (
+        <Passage title="Available" text={`${showDay(availableFrom)} to ${showDay(availableUntil)}`} />
+      ) : null}
       {plotTerms ? <Passage title="Terms" text={plotTerms} /> : null}
     </>
   );

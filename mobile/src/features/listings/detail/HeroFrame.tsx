@@ -1,7 +1,12 @@
 import type { Listing } from '@market/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, shareLink } from '@/lib';
 import { ActionBar, COLUMN, COLUMN_WIDTH, IconButton, Text } from '@/ui';
@@ -12,7 +17,15 @@ const HEADER = { height: 52, fadesOver: 72 };
 const PARALLAX = 0.4;
 
 /** The photos, with the content sliding over them, under a header that fades in. */
-export function HeroFrame({ listing, footer, children }: { listing: Listing; footer: ReactNode; children: ReactNode }) {
+export function HeroFrame({
+  listing,
+  footer,
+  children,
+}: {
+  listing: Listing;
+  footer: ReactNode;
+  children: ReactNode;
+}) {
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const hasPhotos = listing.photos.length > 0;
@@ -22,28 +35,57 @@ export function HeroFrame({ listing, footer, children }: { listing: Listing; foo
 
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
-  const parallax = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(0, scrolled.get()) * drift }] }));
-  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, Math.max(0, (scrolled.get() - fadeFrom) / HEADER.fadesOver)) }));
+  const parallax = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, scrolled.get()) * drift }],
+  }));
+  const fade = useAnimatedStyle(() => ({
+    opacity: Math.min(1, Math.max(0, (scrolled.get() - fadeFrom) / HEADER.fadesOver)),
+  }));
 
   return (
     <View role="main" className="flex-1 bg-page">
       <View className={`flex-1 ${COLUMN}`}>
-        <View pointerEvents="box-none" className="absolute inset-x-0 z-10 flex-row items-center justify-between px-2" style={{ paddingTop: top, height: top + HEADER.height }}>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 z-10 flex-row items-center justify-between px-2"
+          style={{ paddingTop: top, height: top + HEADER.height }}
+        >
           <Animated.View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, fade]}>
-            <View className="flex-1 justify-center border-b border-line bg-card px-16" style={{ paddingTop: top }}>
+            <View
+              className="flex-1 justify-center border-b border-line bg-card px-16"
+              style={{ paddingTop: top }}
+            >
               <Text strong numberOfLines={1} className="text-center">
                 {listing.title}
               </Text>
             </View>
           </Animated.View>
           <IconButton onPhoto icon="chevron-back" label="Back" onPress={() => goBack()} />
-          {listing.status === 'active' && <IconButton onPhoto icon="share-outline" label="Share" onPress={() => shareLink(listing.title, `/listings/${listing.id}`)} />}
+          {listing.status === 'active' && (
+            <IconButton
+              onPhoto
+              icon="share-outline"
+              label="Share"
+              onPress={() => shareLink(listing.title, `/listings/${listing.id}`)}
+            />
+          )}
         </View>
-        <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={{ flexGrow: 1 }}>
+        <Animated.ScrollView
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
           <Animated.View style={[{ height }, parallax]}>
-            {hasPhotos ? <Gallery {...{ listing, width, height }} /> : <ListingCover listing={listing} className="flex-1" />}
+            {hasPhotos ? (
+              <Gallery {...{ listing, width, height }} />
+            ) : (
+              <ListingCover listing={listing} className="flex-1" />
+            )}
           </Animated.View>
-          <View className="-mt-5 grow gap-6 rounded-t-2xl bg-page px-4 pt-6" style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}>
+          <View
+            className="-mt-5 grow gap-6 rounded-t-2xl bg-page px-4 pt-6"
+            style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}
+          >
             {children}
           </View>
         </Animated.ScrollView>

@@ -35,7 +35,9 @@ function Summary({ listing, own }: { listing: Listing; own: boolean }) {
       </Heading>
       <View className="mt-1 flex-row flex-wrap gap-x-4 gap-y-2">
         <Fact icon="basket-outline">{categoryOf(categoryId).name}</Fact>
-        {quantity ? <Fact icon="layers-outline">{`${quantity.toLocaleString('en-US')} ${type === 'wanted' ? 'wanted' : 'available'}`}</Fact> : null}
+        {quantity ? (
+          <Fact icon="layers-outline">{`${quantity.toLocaleString('en-US')} ${type === 'wanted' ? 'wanted' : 'available'}`}</Fact>
+        ) : null}
         {publishedAt && <Fact icon="time-outline">Posted {timeAgo(publishedAt)}</Fact>}
       </View>
     </View>
@@ -73,13 +75,26 @@ export function ListingPage({ id, actions, safety, appeal }: Props) {
   );
 
   return (
-    <HeroFrame listing={listing} footer={own ? status !== 'removed' && <OwnerBar listing={listing} /> : visitor && visitorBar}>
+    <HeroFrame
+      listing={listing}
+      footer={own ? status !== 'removed' && <OwnerBar listing={listing} /> : visitor && visitorBar}
+    >
       {own && <StatusNote listing={listing}>{appeal(listing)}</StatusNote>}
       <Summary listing={listing} own={own} />
       <ListingText listing={listing} />
       <RowGroup>
-        <Row icon="location-outline" label={`Near ${area}`} detail="An approximate area. Pickup is arranged in chat." value={distanceMi === null || own ? undefined : showMiles(distanceMi)} />
-        <Row leading={<Avatar name={owner.displayName} size={40} />} label={marketName} detail={`Run by ${owner.displayName}`} href={`/markets/${marketId}`} />
+        <Row
+          icon="location-outline"
+          label={`Near ${area}`}
+          detail="An approximate area. Pickup is arranged in chat."
+          value={distanceMi === null || own ? undefined : showMiles(distanceMi)}
+        />
+        <Row
+          leading={<Avatar name={owner.displayName} size={40} />}
+          label={marketName}
+          detail={`Run by ${owner.displayName}`}
+          href={`/markets/${marketId}`}
+        />
       </RowGroup>
       {own && <OwnerRows listing={listing} />}
       {visitor && safety(listing)}

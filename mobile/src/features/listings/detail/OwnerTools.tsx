@@ -5,10 +5,19 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api';
 import { goBack, showDay } from '@/lib';
-import { askToConfirm, Button, Callout, FormProblem, NumberField, Row, RowGroup, Sheet, useSchemaForm } from '@/ui';
+import {
+  askToConfirm,
+  Button,
+  Callout,
+  FormProblem,
+  NumberField,
+  Row,
+  RowGroup,
+  Sheet,
+  useSchemaForm,
+} from '@/ui';
 import { LISTING_READS, listingWrite } from '../reads';
 import { STATUS_WORDS } from '../wording';
-
 
 const MEANINGS: Partial<Record<ListingStatus, string>> = {
   pending_review: 'Only you can see it until a moderator approves it.',
@@ -18,16 +27,32 @@ const MEANINGS: Partial<Record<ListingStatus, string>> = {
   removed: 'Neighbors can no longer see it.',
 };
 
-export function StatusNote({ listing: { status, statusReason, expiresAt }, children }: { listing: Listing; children: ReactNode }) {
+export function StatusNote({
+  listing: { status, statusReason, expiresAt },
+  children,
+}: {
+  listing: Listing;
+  children: ReactNode;
+}) {
   const [now] = useState(Date.now);
   if (status === 'active') {
     const soon = expiresAt && differenceInHours(expiresAt, now) < LISTING_LIMITS.expiringSoonDays * 24;
-    return <Callout tone={soon ? 'warning' : 'success'} title={soon ? 'Expiring soon' : 'Active'} message={`Neighbors can see it${expiresAt ? ` until ${showDay(expiresAt)}` : ''}.`} />;
+    return (
+      <Callout
+        tone={soon ? 'warning' : 'success'}
+        title={soon ? 'Expiring soon' : 'Active'}
+        message={`Neighbors can see it${expiresAt ? ` until ${showDay(expiresAt)}` : ''}.`}
+      />
+    );
   }
   const { label, tone } = STATUS_WORDS[status];
   return (
     <View className="gap-2">
-      <Callout tone={tone} title={label} message={[statusReason, MEANINGS[status]].filter(Boolean).join('\n')} />
+      <Callout
+        tone={tone}
+        title={label}
+        message={[statusReason, MEANINGS[status]].filter(Boolean).join('\n')}
+      />
       {children}
     </View>
   );
@@ -36,7 +61,9 @@ export function StatusNote({ listing: { status, statusReason, expiresAt }, child
 function RestockSheet({ listing, onClose }: { listing: Listing; onClose: () => void }) {
   const restock = useApiMutation(api.updateListing, listingWrite('Back in stock'));
   const { control, submit, formState } = useSchemaForm(
-    api.updateListing.body.pick({ quantity: true }).refine(({ quantity }) => quantity !== 0, { path: ['quantity'], error: 'Enter at least 1' }),
+    api.updateListing.body
+      .pick({ quantity: true })
+      .refine(({ quantity }) => quantity !== 0, { path: ['quantity'], error: 'Enter at least 1' }),
     { quantity: null },
   );
   const save = submit(async ({ quantity }) => {
@@ -44,8 +71,18 @@ function RestockSheet({ listing, onClose }: { listing: Listing; onClose: () => v
     onClose();
   });
   return (
-    <Sheet open title="Restock" onClose={onClose} footer={<Button label="Put back on offer" busy={formState.isSubmitting} onPress={save} />}>
-      <NumberField control={control} name="quantity" label="Quantity" hint="Leave it empty if you don't count stock." />
+    <Sheet
+      open
+      title="Restock"
+      onClose={onClose}
+      footer={<Button label="Put back on offer" busy={formState.isSubmitting} onPress={save} />}
+    >
+      <NumberField
+        control={control}
+        name="quantity"
+        label="Quantity"
+        hint="Leave it empty if you don't count stock."
+      />
       <FormProblem control={control} />
     </Sheet>
   );
@@ -58,10 +95,32 @@ export function OwnerBar({ listing }: { listing: Listing }) {
   const renew = useApiMutation(api.renewListing, listingWrite('Renewed'));
   return (
     <View className="flex-row gap-2">
-      <Button variant="secondary" icon="create-outline" label={status === 'rejected' ? 'Edit and resubmit' : 'Edit'} className="grow" onPress={() => router.push(`/listings/${id}/edit`)} />
-      {status === 'active' && <Button label={type === 'sell' ? 'Mark sold out' : 'Mark as gone'} className="shrink grow" busy={sellOut.isPending} onPress={() => sellOut.mutate({ params: { id }, body: { status: 'sold_out' } })} />}
-      {status === 'sold_out' && <Button label="Restock" className="grow" onPress={() => setRestocking(true)} />}
-      {status === 'expired' && <Button label="Renew" className="grow" busy={renew.isPending} onPress={() => renew.mutate({ params: { id } })} />}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={status === 'rejected' ? 'Edit and resubmit' : 'Edit'}
+        className="grow"
+        onPress={() => router.push(`/listings/${id}/edit`)}
+      />
+      {status === 'active' && (
+        <Button
+          label={type === 'sell' ? 'Mark sold out' : 'Mark as gone'}
+          className="shrink grow"
+          busy={sellOut.isPending}
+          onPress={() => sellOut.mutate({ params: { id }, body: { status: 'sold_out' } })}
+        />
+      )}
+      {status === 'sold_out' && (
+        <Button label="Restock" className="grow" onPress={() => setRestocking(true)} />
+      )}
+      {status === 'expired' && (
+        <Button
+          label="Renew"
+          className="grow"
+          busy={renew.isPending}
+          onPress={() => renew.mutate({ params: { id } })}
+        />
+      )}
       {restocking && <RestockSheet listing={listing} onClose={() => setRestocking(false)} />}
     </View>
   );
@@ -69,16 +128,31 @@ export function OwnerBar({ listing }: { listing: Listing }) {
 
 export function OwnerRows({ listing: { id, status } }: { listing: Listing }) {
   const renew = useApiMutation(api.renewListing, listingWrite('Renewed'));
-  const remove = useApiMutation(api.deleteListing, { success: 'Listing deleted', invalidates: LISTING_READS, onSuccess: () => goBack('/market') });
+  const remove = useApiMutation(api.deleteListing, {
+    success: 'Listing deleted',
+    invalidates: LISTING_READS,
+    onSuccess: () => goBack('/market'),
+  });
 
   async function confirmDelete() {
-    const question = { title: 'Delete this listing?', message: 'Open requests for it will end. This cannot be undone.', confirmLabel: 'Delete', destructive: true };
+    const question = {
+      title: 'Delete this listing?',
+      message: 'Open requests for it will end. This cannot be undone.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
     if (await askToConfirm(question)) remove.mutate({ params: { id } });
   }
 
   return (
     <RowGroup>
-      {status === 'active' && <Row icon="refresh-outline" label={`Renew for ${LISTING_LIMITS.lifeDays} days`} onPress={() => renew.mutate({ params: { id } })} />}
+      {status === 'active' && (
+        <Row
+          icon="refresh-outline"
+          label={`Renew for ${LISTING_LIMITS.lifeDays} days`}
+          onPress={() => renew.mutate({ params: { id } })}
+        />
+      )}
       <Row destructive icon="trash-outline" label="Delete listing" onPress={confirmDelete} />
     </RowGroup>
   );

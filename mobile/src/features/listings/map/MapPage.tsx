@@ -8,7 +8,17 @@ import { useAccount } from '@/auth';
 import { CAN_SHOW_MAP } from '@/config';
 import { countOf } from '@/lib';
 import { shadows, usePalette } from '@/theme';
-import { blockingProblem, Callout, EmptyView, IconButton, PagedList, Screen, Sheet, Text, useFootClearance } from '@/ui';
+import {
+  blockingProblem,
+  Callout,
+  EmptyView,
+  IconButton,
+  PagedList,
+  Screen,
+  Sheet,
+  Text,
+  useFootClearance,
+} from '@/ui';
 import { FilterBar } from '../browse/FilterBar';
 import { useFeedQuery } from '../browse/filters';
 import { TypeDot } from '../components/badges';
@@ -22,7 +32,12 @@ const NOTHING = <EmptyView icon="map-outline" title="Nothing nearby yet — wide
 
 function Legend() {
   return (
-    <View role="group" aria-label="Pin colors" className="flex-row flex-wrap justify-center gap-x-3 rounded-lg bg-card px-3 py-1.5" style={shadows.card}>
+    <View
+      role="group"
+      aria-label="Pin colors"
+      className="flex-row flex-wrap justify-center gap-x-3 rounded-lg bg-card px-3 py-1.5"
+      style={shadows.card}
+    >
       {LISTING_TYPES.map((type) => (
         <View key={type} className="flex-row items-center gap-1">
           <TypeDot type={type} />
@@ -37,7 +52,11 @@ function Legend() {
 
 /** Every listing at one spot, since they share a pin. */
 function SpotSheet({ spotId, count, onClose }: { spotId: string; count: number; onClose: () => void }) {
-  const listings = useApiPages(api.browseListings, { query: { ...useFeedQuery(), spotId } }, { persist: false });
+  const listings = useApiPages(
+    api.browseListings,
+    { query: { ...useFeedQuery(), spotId } },
+    { persist: false },
+  );
   const [first] = listings.items;
   const open = (id: string) => {
     onClose();
@@ -45,7 +64,12 @@ function SpotSheet({ spotId, count, onClose }: { spotId: string; count: number; 
   };
   const alone = first && listings.items.length === 1;
   return (
-    <Sheet open scroll={Boolean(alone)} title={first ? `Near ${first.area}` : countOf(count, 'listing')} onClose={onClose}>
+    <Sheet
+      open
+      scroll={Boolean(alone)}
+      title={first ? `Near ${first.area}` : countOf(count, 'listing')}
+      onClose={onClose}
+    >
       {alone ? (
         <ListingCard listing={first} onPress={() => open(first.id)} />
       ) : (
@@ -72,14 +96,21 @@ function PinMap() {
   const filters = useFeedQuery();
   const { approxLat, approxLng, zipCenter } = useAccount();
   const [lat, lng] = [approxLat ?? zipCenter.lat, approxLng ?? zipCenter.lng];
-  const home = useMemo(() => (filters.radiusMi ? boundsAround({ lat, lng }, filters.radiusMi) : LOWER_48), [lat, lng, filters.radiusMi]);
+  const home = useMemo(
+    () => (filters.radiusMi ? boundsAround({ lat, lng }, filters.radiusMi) : LOWER_48),
+    [lat, lng, filters.radiusMi],
+  );
 
   // A zoom lasts until the radius or the place changes.
   const [zoom, setZoom] = useState<{ from: Bounds; to: Bounds }>();
   const [view, setView] = useState(home);
   const [settled] = useDebounce(view, 200);
   const [opened, setOpened] = useState<MapPin>();
-  const query = useApiQuery(api.mapListings, { query: { ...filters, ...askableBounds(settled) } }, { keepPrevious: true, persist: false });
+  const query = useApiQuery(
+    api.mapListings,
+    { query: { ...filters, ...askableBounds(settled) } },
+    { keepPrevious: true, persist: false },
+  );
   const pins = query.data?.items ?? [];
   const footInset = useFootClearance();
 
@@ -89,13 +120,23 @@ function PinMap() {
     else if (pin) setZoom({ from: home, to: zoomTarget(pin.bounds) });
   }
 
-  const note = blockingProblem(query)?.message ?? (!query.data ? 'Loading listings…' : pins.length === 0 && 'Nothing here yet — move the map or widen your radius');
+  const note =
+    blockingProblem(query)?.message ??
+    (!query.data
+      ? 'Loading listings…'
+      : pins.length === 0 && 'Nothing here yet — move the map or widen your radius');
   return (
     <View className="flex-1 overflow-hidden border-t border-line-strong bg-fill">
       <MapCanvas
         label="Map of listings, at approximate locations"
         frame={zoom?.from === home ? zoom.to : home}
-        markers={pins.map((pin) => ({ ...pin, id: idOf(pin), label: labelOf(pin), color: palette[pin.type], icon: TYPE_WORDS[pin.type].icon }))}
+        markers={pins.map((pin) => ({
+          ...pin,
+          id: idOf(pin),
+          label: labelOf(pin),
+          color: palette[pin.type],
+          icon: TYPE_WORDS[pin.type].icon,
+        }))}
         onMarkerPress={openPin}
         onViewChange={setView}
         footInset={footInset}
@@ -103,15 +144,28 @@ function PinMap() {
       <View pointerEvents="none" className="absolute inset-x-2 top-2 items-center gap-2">
         <Legend />
         {note ? (
-          <Text role="status" variant="note" tone="white" className="overflow-hidden rounded-lg bg-scrim px-3 py-1.5 text-center">
+          <Text
+            role="status"
+            variant="note"
+            tone="white"
+            className="overflow-hidden rounded-lg bg-scrim px-3 py-1.5 text-center"
+          >
             {note}
           </Text>
         ) : null}
       </View>
       <View className="absolute left-2.5" style={{ bottom: footInset + 36 }}>
-        <IconButton icon="locate" label="Center the map" tone="action" className="border border-line-strong bg-card" onPress={() => setZoom({ from: home, to: { ...home } })} />
+        <IconButton
+          icon="locate"
+          label="Center the map"
+          tone="action"
+          className="border border-line-strong bg-card"
+          onPress={() => setZoom({ from: home, to: { ...home } })}
+        />
       </View>
-      {opened?.spotId && <SpotSheet spotId={opened.spotId} count={opened.count} onClose={() => setOpened(undefined)} />}
+      {opened?.spotId && (
+        <SpotSheet spotId={opened.spotId} count={opened.count} onClose={() => setOpened(undefined)} />
+      )}
     </View>
   );
 }
@@ -123,7 +177,11 @@ function PlaceList() {
       query={listings}
       header={
         <View className="pb-3">
-          <Callout tone="neutral" title="Places are listed instead of mapped" message="Android maps need a Google Maps key, and this build of the app has none." />
+          <Callout
+            tone="neutral"
+            title="Places are listed instead of mapped"
+            message="Android maps need a Google Maps key, and this build of the app has none."
+          />
         </View>
       }
       renderItem={(listing) => <ListingRow listing={listing} />}

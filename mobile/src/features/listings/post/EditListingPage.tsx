@@ -4,7 +4,16 @@ import { useApiMutation, useApiQuery } from '@/api';
 import { useAccount } from '@/auth';
 import { goBack, notify } from '@/lib';
 import { uploadPhotos } from '@/features/media';
-import { askToConfirm, Button, Callout, EmptyView, QueryView, Screen, useLeaveGuard, useSchemaForm } from '@/ui';
+import {
+  askToConfirm,
+  Button,
+  Callout,
+  EmptyView,
+  QueryView,
+  Screen,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/ui';
 import { listingWrite } from '../reads';
 import { changesTo, composedOf, PostRules, returnsToReview, valuesOfListing } from './post-values';
 import { PostFields, PostProblems } from './PostFields';
@@ -26,16 +35,23 @@ function EditForm({ current }: { current: Listing }) {
   const update = useApiMutation(api.updateListing, listingWrite());
 
   const save = submit(async (values) => {
-    if (status !== 'rejected' && returnsToReview(listing, values) && !(await askToConfirm(BACK_TO_REVIEW))) return;
+    if (status !== 'rejected' && returnsToReview(listing, values) && !(await askToConfirm(BACK_TO_REVIEW)))
+      return;
     const { fields, photos, permit } = composedOf(values);
     if (permit) {
-      const added = await addPermit.mutateAsync({ file: permit.file, form: { categoryId: fields.categoryId, expiresOn: permit.expiresOn ?? '' } });
+      const added = await addPermit.mutateAsync({
+        file: permit.file,
+        form: { categoryId: fields.categoryId, expiresOn: permit.expiresOn ?? '' },
+      });
       fields.permitIds = [...(fields.permitIds ?? []), added.id];
       // Should the save fail, trying again must not upload the permit twice.
       setValue('permitIds', fields.permitIds, { shouldDirty: true });
       setValue('permitFile', null);
     }
-    const saved = await update.mutateAsync({ params: { id }, body: changesTo(listing, { ...fields, photos: await uploadPhotos(photos) }) });
+    const saved = await update.mutateAsync({
+      params: { id },
+      body: changesTo(listing, { ...fields, photos: await uploadPhotos(photos) }),
+    });
     notify(saved.status === 'pending_review' ? 'Saved and sent for review' : 'Saved');
     allowLeave();
     goBack(`/listings/${id}`);
@@ -48,13 +64,26 @@ function EditForm({ current }: { current: Listing }) {
       footer={
         <>
           <PostProblems control={control} />
-          <Button label={status === 'rejected' ? 'Save and resubmit' : 'Save changes'} busy={formState.isSubmitting} onPress={save} />
+          <Button
+            label={status === 'rejected' ? 'Save and resubmit' : 'Save changes'}
+            busy={formState.isSubmitting}
+            onPress={save}
+          />
         </>
       }
     >
-      {status === 'rejected' && <Callout tone="danger" title="Rejected" message={statusReason ?? 'Saving sends it for review again.'} />}
+      {status === 'rejected' && (
+        <Callout
+          tone="danger"
+          title="Rejected"
+          message={statusReason ?? 'Saving sends it for review again.'}
+        />
+      )}
       {categoryOf(categoryId).regulated && status !== 'rejected' && status !== 'pending_review' && (
-        <Callout tone="warning" message="Changing the text, unit, photos, category or permit returns this listing to review. Price and quantity change at once." />
+        <Callout
+          tone="warning"
+          message="Changing the text, unit, photos, category or permit returns this listing to review. Price and quantity change at once."
+        />
       )}
       <PostFields control={control} />
     </Screen>
@@ -67,7 +96,9 @@ export function EditListingPage({ id }: { id: string }) {
   if (query.data?.ownerId === accountId) return <EditForm current={query.data} />;
   return (
     <Screen title={TITLE}>
-      <QueryView query={query}>{() => <EmptyView icon="lock-closed-outline" title="Only its owner can edit this listing" />}</QueryView>
+      <QueryView query={query}>
+        {() => <EmptyView icon="lock-closed-outline" title="Only its owner can edit this listing" />}
+      </QueryView>
     </Screen>
   );
 }

@@ -4,7 +4,21 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { countOf } from '@/lib';
 import { PhotoTiles } from '@/features/media';
-import { Callout, Card, Chip, DateField, FieldNote, FormProblem, Heading, MoneyField, NumberField, PillRail, SelectField, Text, TextField } from '@/ui';
+import {
+  Callout,
+  Card,
+  Chip,
+  DateField,
+  FieldNote,
+  FormProblem,
+  Heading,
+  MoneyField,
+  NumberField,
+  PillRail,
+  SelectField,
+  Text,
+  TextField,
+} from '@/ui';
 import { statesIngredients } from '../components/ListingText';
 import { SpotChooser } from '../spots/SpotChooser';
 import { CATEGORY_CHOICES } from '../wording';
@@ -29,7 +43,12 @@ function Part({ title, children }: { title: string; children: ReactNode }) {
 export function AddressWarning({ control }: Props) {
   const texts = useWatch({ control, name: ['title', 'description', 'plotTerms', 'ingredients'] });
   if (!texts.some((text) => mentionsStreetAddress(text ?? ''))) return null;
-  return <Callout tone="warning" message="This looks like a street address, and everyone can read your listing. Share it in chat once you approve a request." />;
+  return (
+    <Callout
+      tone="warning"
+      message="This looks like a street address, and everyone can read your listing. Share it in chat once you approve a request."
+    />
+  );
 }
 
 function Photos({ control }: Props) {
@@ -37,7 +56,10 @@ function Photos({ control }: Props) {
   return (
     <Part title="Photos">
       <PhotoTiles cover photos={field.value} onChange={field.onChange} max={LISTING_LIMITS.photos} />
-      <FieldNote error={fieldState.error?.message} hint={`Up to ${LISTING_LIMITS.photos}. Location data is removed before upload.`} />
+      <FieldNote
+        error={fieldState.error?.message}
+        hint={`Up to ${LISTING_LIMITS.photos}. Location data is removed before upload.`}
+      />
     </Part>
   );
 }
@@ -66,7 +88,10 @@ function Spot({ control }: Props) {
 
 /** The form of a listing, new or edited. */
 export function PostFields({ control }: Props) {
-  const [type, categoryId, ingredients, allergens] = useWatch({ control, name: ['type', 'categoryId', 'ingredients', 'allergens'] });
+  const [type, categoryId, ingredients, allergens] = useWatch({
+    control,
+    name: ['type', 'categoryId', 'ingredients', 'allergens'],
+  });
   const recipe = Boolean(ingredients || allergens) || statesIngredients({ type, categoryId });
   return (
     <>
@@ -74,12 +99,30 @@ export function PostFields({ control }: Props) {
       <Part title="Details">
         <TextField control={control} name="title" label="Title" placeholder={TITLE_EXAMPLES[type]} />
         <SelectField control={control} name="categoryId" label="Category" options={CATEGORY_CHOICES} />
-        <TextField multiline control={control} name="description" label="Description" hint={type === 'trade' ? 'Say what you would like in return.' : 'Optional.'} />
+        <TextField
+          multiline
+          control={control}
+          name="description"
+          label="Description"
+          hint={type === 'trade' ? 'Say what you would like in return.' : 'Optional.'}
+        />
         <AddressWarning control={control} />
         {recipe && (
           <>
-            <TextField multiline control={control} name="ingredients" label="Ingredients" hint="Many states require them on home-made goods." />
-            <TextField control={control} name="allergens" label="Allergens" placeholder="Wheat, eggs, milk" hint="If left empty, buyers see “Not stated”." />
+            <TextField
+              multiline
+              control={control}
+              name="ingredients"
+              label="Ingredients"
+              hint="Many states require them on home-made goods."
+            />
+            <TextField
+              control={control}
+              name="allergens"
+              label="Allergens"
+              placeholder="Wheat, eggs, milk"
+              hint="If left empty, buyers see “Not stated”."
+            />
           </>
         )}
       </Part>
@@ -88,13 +131,24 @@ export function PostFields({ control }: Props) {
           <NumberField control={control} name="plotSizeSqft" label="Size in square feet" />
           <DateField control={control} name="availableFrom" label="Available from" />
           <DateField control={control} name="availableUntil" label="Available until" />
-          <TextField multiline control={control} name="plotTerms" label="Terms" hint="Water, tools, access, and any rent or share of the harvest." />
+          <TextField
+            multiline
+            control={control}
+            name="plotTerms"
+            label="Terms"
+            hint="Water, tools, access, and any rent or share of the harvest."
+          />
           <Spot control={control} />
         </Part>
       ) : (
         <Part title={type === 'sell' ? 'Price and pickup' : 'Pickup'}>
           {type === 'sell' && <Price control={control} />}
-          <NumberField control={control} name="quantity" label="Quantity" hint="Optional. Leave it empty if you don't count." />
+          <NumberField
+            control={control}
+            name="quantity"
+            label="Quantity"
+            hint="Optional. Leave it empty if you don't count."
+          />
           <Spot control={control} />
         </Part>
       )}

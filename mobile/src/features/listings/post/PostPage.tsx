@@ -10,7 +10,15 @@ import { uploadedKeyOf, uploadPhotos } from '@/features/media';
 import { Button, Callout, Screen, useLeaveGuard, useSchemaForm } from '@/ui';
 import { LISTING_READS } from '../reads';
 import { TYPE_WORDS } from '../wording';
-import { BLANK_POST, composedOf, PostRules, valuesOfComposed, valuesOfLink, type ComposedPost, type PostValues } from './post-values';
+import {
+  BLANK_POST,
+  composedOf,
+  PostRules,
+  valuesOfComposed,
+  valuesOfLink,
+  type ComposedPost,
+  type PostValues,
+} from './post-values';
 import { AddressWarning, PostFields, PostProblems } from './PostFields';
 import { ReviewStep, StepBar, STEPS, TypeStep, type Step } from './steps';
 import { forgetUnfinishedPost, keepUnfinishedPost, unfinishedPostOf } from './unfinished-post';
@@ -28,7 +36,11 @@ function firstValues(accountId: string, { link, refused }: Props) {
   const given = refused ? valuesOfComposed(refused) : valuesOfLink(link);
   const fresh = Object.keys(given).length === 0;
   const unfinished = fresh ? unfinishedPostOf(accountId) : null;
-  return { values: { ...BLANK_POST, ...given, ...unfinished } as Partial<PostValues>, fresh, resumed: Boolean(unfinished) };
+  return {
+    values: { ...BLANK_POST, ...given, ...unfinished } as Partial<PostValues>,
+    fresh,
+    resumed: Boolean(unfinished),
+  };
 }
 
 export function PostPage(props: Props) {
@@ -42,19 +54,27 @@ export function PostPage(props: Props) {
   const spots = useApiQuery(api.listSpots).data?.items;
 
   const values = useWatch({ control }) as PostValues;
-  const written = Boolean(values.title || values.description || values.photos.length || values.priceCents || values.plotTerms);
+  const written = Boolean(
+    values.title || values.description || values.photos.length || values.priceCents || values.plotTerms,
+  );
   // A post that a link filled in must not replace the one left unfinished.
   const forget = () => first.fresh && forgetUnfinishedPost(accountId);
   const allowLeave = useLeaveGuard(written && !props.refused, forget);
 
-  const keep = useEffectEvent(() => (written && first.fresh ? keepUnfinishedPost(accountId, form.getValues()) : forget()));
+  const keep = useEffectEvent(() =>
+    written && first.fresh ? keepUnfinishedPost(accountId, form.getValues()) : forget(),
+  );
   useEffect(() => void keep(), [values]);
 
   // Photos go up while the rest is typed. One that fails here is sent again with the post.
   const photos = useWatch({ control, name: 'photos' });
   useEffect(() => {
     let open = true;
-    if (online) uploadPhotos(photos).then(() => open && keep(), () => {});
+    if (online)
+      uploadPhotos(photos).then(
+        () => open && keep(),
+        () => {},
+      );
     return () => void (open = false);
   }, [photos, online]);
 
@@ -91,7 +111,13 @@ export function PostPage(props: Props) {
     <>
       <PostProblems control={control} />
       <View className="flex-row gap-3">
-        <Button variant="secondary" label="Previous" className="flex-1" disabled={formState.isSubmitting} onPress={() => setStep(STEPS[position - 1] ?? 'Type')} />
+        <Button
+          variant="secondary"
+          label="Previous"
+          className="flex-1"
+          disabled={formState.isSubmitting}
+          onPress={() => setStep(STEPS[position - 1] ?? 'Type')}
+        />
         {step === 'Details' ? (
           <Button label="Review" className="flex-[1.6]" onPress={review} />
         ) : (
@@ -102,12 +128,19 @@ export function PostPage(props: Props) {
   );
 
   return (
-    <Screen key={step} title={step === 'Type' ? 'Post' : TYPE_WORDS[values.type].action} subtitle={`Step ${position + 1} of ${STEPS.length} · ${step}`} footer={footer}>
+    <Screen
+      key={step}
+      title={step === 'Type' ? 'Post' : TYPE_WORDS[values.type].action}
+      subtitle={`Step ${position + 1} of ${STEPS.length} · ${step}`}
+      footer={footer}
+    >
       <StepBar step={step} />
       {step === 'Type' && <TypeStep onChoose={chooseType} offerAi={!written} />}
       {step === 'Details' && (
         <>
-          {props.refused?.reason ? <Callout tone="danger" title="This post was not accepted" message={props.refused.reason} /> : null}
+          {props.refused?.reason ? (
+            <Callout tone="danger" title="This post was not accepted" message={props.refused.reason} />
+          ) : null}
           {first.resumed && <Callout tone="neutral" message="This is the post that you left unfinished." />}
           <PostFields control={control} />
         </>
@@ -116,7 +149,12 @@ export function PostPage(props: Props) {
         <>
           <AddressWarning control={control} />
           <ReviewStep values={reviewed} />
-          {!online && <Callout tone="neutral" message="You're offline, so it will wait on this device and post itself later." />}
+          {!online && (
+            <Callout
+              tone="neutral"
+              message="You're offline, so it will wait on this device and post itself later."
+            />
+          )}
         </>
       )}
     </Screen>

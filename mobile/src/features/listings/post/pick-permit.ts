@@ -10,7 +10,8 @@ async function pickDocument(): Promise<LocalFile | null> {
   if (!asset) return null;
   const { uri, name, mimeType, size = 0 } = asset;
   if (mimeType !== PDF) return { ...photoFile(await cleanPhoto(uri)), name };
-  if (size > UPLOAD_LIMITS.megabytes * 2 ** 20) throw new Error(`A permit can be ${UPLOAD_LIMITS.megabytes} MB at most.`);
+  if (size > UPLOAD_LIMITS.megabytes * 2 ** 20)
+    throw new Error(`A permit can be ${UPLOAD_LIMITS.megabytes} MB at most.`);
   return { uri, name, type: PDF };
 }
 

@@ -1,4 +1,12 @@
-import { categoryOf, Day, ListingFields, missingForType, REVIEWED_FIELDS, type Listing, type ListingType } from '@market/contract';
+import {
+  categoryOf,
+  Day,
+  ListingFields,
+  missingForType,
+  REVIEWED_FIELDS,
+  type Listing,
+  type ListingType,
+} from '@market/contract';
 import { z } from 'zod';
 import type { LocalFile } from '@/api';
 import type { AnyPhoto } from '@/features/media';
@@ -77,13 +85,21 @@ export const valuesOfComposed = ({ fields, photos, permit }: ComposedPost): Post
 
 export const valuesOfListing = (listing: Listing): PostValues => ({
   ...BLANK_POST,
-  ...Object.fromEntries(Object.entries(listing).filter(([name, value]) => name in Fields.shape && value !== null)),
+  ...Object.fromEntries(
+    Object.entries(listing).filter(([name, value]) => name in Fields.shape && value !== null),
+  ),
   type: listing.type,
   categoryId: listing.categoryId,
 });
 
 /** The fields that a link may fill in. Any that makes no sense is left out. */
-export function valuesOfLink({ type, title, description, categoryId, photos }: Record<string, string | string[] | undefined>): Partial<PostValues> {
+export function valuesOfLink({
+  type,
+  title,
+  description,
+  categoryId,
+  photos,
+}: Record<string, string | string[] | undefined>): Partial<PostValues> {
   const { shape } = ListingFields;
   const given = {
     type: shape.type.safeParse(type).data,
@@ -100,7 +116,9 @@ const comparable = (value: unknown) => JSON.stringify(value === '' ? null : (val
 /** Only what differs is sent, so that an edit never undoes stock that an order took meanwhile. */
 export const changesTo = <Values extends object>(listing: Listing, values: Values) =>
   Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => comparable(value) !== comparable(listing[name as keyof Listing])),
+    Object.entries(values).filter(
+      ([name, value]) => comparable(value) !== comparable(listing[name as keyof Listing]),
+    ),
   ) as Partial<Values>;
 
 export function returnsToReview(listing: Listing, values: PostValues) {

@@ -16,7 +16,10 @@ export function StepBar({ step }: { step: Step }) {
   return (
     <View aria-hidden className="flex-row gap-1.5">
       {STEPS.map((each, index) => (
-        <View key={each} className={`h-1 flex-1 rounded-full ${index <= STEPS.indexOf(step) ? 'bg-action' : 'bg-line-strong'}`} />
+        <View
+          key={each}
+          className={`h-1 flex-1 rounded-full ${index <= STEPS.indexOf(step) ? 'bg-action' : 'bg-line-strong'}`}
+        />
       ))}
     </View>
   );
@@ -30,8 +33,16 @@ export function TypeStep({ onChoose, offerAi }: { onChoose: (type: ListingType) 
       {LISTING_TYPES.map((type) => {
         const { action, purpose, icon } = TYPE_WORDS[type];
         return (
-          <Card key={type} aria-label={action} onPress={() => onChoose(type)} className="flex-row items-center gap-4">
-            <View className="h-12 w-12 items-center justify-center rounded-full" style={{ backgroundColor: palette[type] }}>
+          <Card
+            key={type}
+            aria-label={action}
+            onPress={() => onChoose(type)}
+            className="flex-row items-center gap-4"
+          >
+            <View
+              className="h-12 w-12 items-center justify-center rounded-full"
+              style={{ backgroundColor: palette[type] }}
+            >
               <Icon name={icon} tone="white" />
             </View>
             <View className="flex-1">
@@ -44,7 +55,14 @@ export function TypeStep({ onChoose, offerAi }: { onChoose: (type: ListingType) 
           </Card>
         );
       })}
-      {offerAi && <Button variant="plain" icon="sparkles" label="Or let AI draft from your photos" onPress={() => router.dismissTo('/ask')} />}
+      {offerAi && (
+        <Button
+          variant="plain"
+          icon="sparkles"
+          label="Or let AI draft from your photos"
+          onPress={() => router.dismissTo('/ask')}
+        />
+      )}
     </View>
   );
 }
@@ -68,7 +86,11 @@ export function ReviewStep({ values }: { values: PostValues }) {
       </Card>
       <Callout
         tone={regulated ? 'warning' : 'action'}
-        message={regulated ? `${name} listings go to Pending Review. Neighbors see yours once a moderator approves it.` : `Neighbors will see it for ${LISTING_LIMITS.lifeDays} days, at an approximate location.`}
+        message={
+          regulated
+            ? `${name} listings go to Pending Review. Neighbors see yours once a moderator approves it.`
+            : `Neighbors will see it for ${LISTING_LIMITS.lifeDays} days, at an approximate location.`
+        }
       />
     </>
   );

@@ -12,6 +12,7 @@ export function keepUnfinishedPost(accountId: string, { photos, ...values }: Pos
   store.set(keyOf(accountId), JSON.stringify({ ...values, photos: keys, permitFile: null }));
 }
 
-export const unfinishedPostOf = (accountId: string): PostValues | null => JSON.parse(store.getString(keyOf(accountId)) ?? 'null');
+export const unfinishedPostOf = (accountId: string): PostValues | null =>
+  JSON.parse(store.getString(keyOf(accountId)) ?? 'null');
 
 export const forgetUnfinishedPost = (accountId: string) => void store.remove(keyOf(accountId));
