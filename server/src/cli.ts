@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import askPassword from '@inquirer/password';
 import { Argument, program } from 'commander';
 import manifest from '../../package.json';
+import { fetchSentenceModel } from './features/assistant';
 import { fetchDraftingModels } from './features/drafts';
 import { moveToPostgres, restore } from './operator/backups';
 import { runTask } from './operator/run-task';
@@ -82,7 +83,10 @@ program
 program
   .command('fetch-models')
   .description('download and prepare the models in MODEL_DIR, to copy to a server without internet')
-  .action(() => fetchDraftingModels(settings(), console.log));
+  .action(async () => {
+    await fetchSentenceModel(settings().MODEL_DIR);
+    await fetchDraftingModels(settings(), console.log);
+  });
 
 program
   .command('backup <folder>')

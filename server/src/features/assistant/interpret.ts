@@ -3,7 +3,7 @@ import type { Pending } from './pending';
 import { type Outcome, propose, proposeFor } from './propose';
 import { isChangeKind } from './understanding/examples';
 import type { MatchIntent } from './understanding/intent-matcher';
-import { type Goods, listingsNamed } from './understanding/mentions';
+import type { Goods } from './understanding/mentions';
 import { type Heard, hear, type Topic, understand, type Understood } from './understanding/understand';
 import { UNIT_WORDS } from './understanding/vocabulary';
 import { stem } from './understanding/wording';
@@ -53,9 +53,13 @@ function followUp(
   const hasFigure = /\d/.test(masked);
   const request = { intent, wording: hasFigure && wantsFigure ? masked : pending.wording, mentions };
   const offered = listings.filter(({ id }) => listingIds.includes(id));
-  if (mentions[0]) {
-    const isOffered = listingsNamed(mentions[0], offered, goods).related.length > 0;
-    return propose(request, isOffered ? offered : listings, goods, now);
+  const [mention] = mentions;
+  if (mention) {
+    // Among the choices, part of a title is enough: "the cherry ones".
+    const picked = offered.filter(({ words }) => mention.every((word) => words.includes(word)));
+    return picked.length === 1 && mentions.length === 1
+      ? proposeFor(request, picked)
+      : propose(request, listings, goods, now);
   }
   const settles = wantsFigure ? hasFigure : /^(?:yes|that one)\b/.test(masked);
   return settles && offered.length === 1 ? proposeFor(request, offered) : undefined;

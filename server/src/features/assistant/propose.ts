@@ -1,3 +1,4 @@
+import type { ChatReply } from '@market/contract';
 import { bullets, expiresSoon, labelOf, type OwnListing, STATUS_WORDS } from './own-listing';
 import type { Pending } from './pending';
 import { canChange, type Step, workOut } from './steps';
@@ -10,12 +11,13 @@ export interface Outcome {
   proposal?: { steps: Step[]; summary: string };
   pending?: Pending;
   choices?: OwnListing[];
+  screen?: ChatReply['screen'];
 }
 
 type Request = Understood<ChangeKind>;
 
 const MOST_CHOICES = 6;
-export const MOST_STEPS = 50;
+const MOST_STEPS = 50;
 
 const EVERY = /\b(?:all|both|every|everything|anything|whatever)\b/;
 const EXPIRING = /\b(?:expir|lapse|ending|due|running out)/;
@@ -40,8 +42,7 @@ function askWhich({ intent, wording }: Request, listings: OwnListing[], lead: st
 function whyNot(kind: ChangeKind, { title, type, status }: OwnListing): string {
   if (kind === 'set_price' && type !== 'sell') return `${title} is not a Sell listing, so it has no price.`;
   if (kind === 'sold_out' && status === 'sold_out') return `${title} is already marked sold out.`;
-  const hint = status === 'expired' ? ' Ask me to renew it first.' : '';
-  return `${title} is ${STATUS_WORDS[status]}, so I can't make that change.${hint}`;
+  return `${title} is ${STATUS_WORDS[status]}, so I can't make that change.`;
 }
 
 /** Proposes the change for exactly these listings. */

@@ -1,4 +1,4 @@
-import { LISTING_LIMITS } from '@market/contract';
+import { LISTING_LIMITS, type ListingStatus } from '@market/contract';
 import { type OwnListing, priceWithUnit } from './own-listing';
 import { readPrice, readQuantity } from './understanding/amounts';
 import type { ChangeKind } from './understanding/examples';
@@ -12,10 +12,12 @@ export type ListingChange =
 /** One change to one listing, as it stood at `version`. Stored with a proposed action. */
 export type Step = ListingChange & { listingId: string; version: number };
 
+const isPublished = (status: ListingStatus) => ['active', 'sold_out', 'expired'].includes(status);
+
 const CAN_CHANGE: Record<ChangeKind, (listing: OwnListing) => boolean> = {
   sold_out: ({ status }) => status === 'active',
-  restock: ({ status }) => status === 'active' || status === 'sold_out',
-  renew: ({ status }) => status === 'active' || status === 'sold_out' || status === 'expired',
+  restock: ({ status }) => isPublished(status),
+  renew: ({ status }) => isPublished(status),
   set_price: ({ type, status }) => type === 'sell' && status !== 'rejected' && status !== 'removed',
 };
 
@@ -33,21 +35,21 @@ type Worked = { change: ListingChange; summary: string } | { ask: string };
 
 function restock(wording: string, listing: OwnListing): Worked {
   const { title, status, quantity } = listing;
-  // Whatever count a sold-out listing still holds, none of it is left.
-  const left = status === 'sold_out' ? 0 : quantity;
+  const left = status === 'active' ? quantity : 0;
   const reading = readQuantity(wording, { ...listing, quantity: left });
+  const renewal = status === 'expired' ? `, and list it for ${LISTING_LIMITS.lifeDays} days` : '';
   if (!reading) {
-    if (status === 'sold_out' && quantity === null) {
-      return { change: { kind: 'restock' }, summary: `Put ${title} back in stock` };
-    }
-    return { ask: `How many do you have of ${title} now?` };
+    if (status === 'active') return { ask: `${title} is in stock. How many do you have now?` };
+    const uncounted = quantity === 0 ? ', with no count' : '';
+    return { change: { kind: 'restock' }, summary: `Put ${title} back in stock${uncounted}${renewal}` };
   }
   if ('ask' in reading) return reading;
-  if (left === null && reading.adds)
+  if (left === null && reading.adds) {
     return { ask: `You don't count the stock of ${title} yet. How many do you have in all?` };
+  }
   return {
     change: { kind: 'restock', quantity: reading.value },
-    summary: `Restock ${title}: ${reading.value} in stock${left ? `, from ${left}` : ''}`,
+    summary: `Restock ${title}: ${reading.value} in stock${left ? `, from ${left}` : ''}${renewal}`,
   };
 }
 

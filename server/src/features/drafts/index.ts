@@ -14,7 +14,7 @@ export const draftsFeature: Feature = {
 export const draftingStatus = (services: Services) => recognizer.of(services).status();
 
 export type { CatalogueItem } from './catalogue';
-export { goods } from './goods';
+export { familyOf, goods } from './goods';
 export type { Price } from './price-rules';
 export { nearbyPrice, priceAdvice } from './prices';
 export { fetchDraftingModels } from './recognition/model-keeper';

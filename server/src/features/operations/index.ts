@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Feature } from '../../platform/feature';
 import { UNREACHABLE } from '../../platform/http/error-reply';
 import { route } from '../../platform/http/route';
+import { assistantIsLoading } from '../assistant';
 import { draftingStatus } from '../drafts';
 import { refusePausedSignUps } from './sign-up-pause';
 
@@ -11,7 +12,7 @@ export const operationsFeature: Feature = {
   routes: [
     route(api.health, (work) => ({
       status: 'ok' as const,
-      ai: draftingStatus(work),
+      ai: draftingStatus(work) === 'ready' && assistantIsLoading(work) ? 'loading' : draftingStatus(work),
       notice: work.settings.SITE_NOTICE ?? null,
     })),
     route(api.readiness, async ({ db }) => {

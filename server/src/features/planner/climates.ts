@@ -120,7 +120,7 @@ const mildPacific: Climate = {
   },
 };
 
-const hotSummer = ({ safe }: Frost): Climate => ({
+const hotSummer = ({ safe, first }: Frost): Climate => ({
   advice:
     'Summer heat, more than frost, ends most crops here. Grow cool crops through winter, and warm crops in early spring and again in fall. Cover tender plants on cold nights.',
   unsuited: NEEDS_COLD,
@@ -133,7 +133,12 @@ const hotSummer = ({ safe }: Frost): Climate => ({
     const from = Math.max(yearDay('02-20'), safe);
     return [
       { season: 'spring', from, to: from + 4 * WEEK, ends: yearDay('07-10') },
-      fixed('fall', '08-01', '09-05', '12-05'),
+      {
+        season: 'fall',
+        from: yearDay('08-01'),
+        to: yearDay('09-05'),
+        ends: Math.min(yearDay('12-05'), first),
+      },
     ];
   },
 });

@@ -26,7 +26,7 @@ const CUES: [ChangeKind, RegExp][] = [
       'sold out|out of stock|unavailable|no longer available|not available any ?more',
       '(?:all|are|is|X) (?:(?:all|totally|completely|officially) )?gone(?! (?:bad|to|up|down|off|soft))',
       `(?:ran|run|am|are|fresh|all|clean|cleaned|wiped|completely|totally|^) ?out of ${THE}X|X (?:have |has )?(?:ran|run) out(?! of)`,
-      'no more X|no X (?:left|remaining)|none left|nothing left|0 X left',
+      'no more X|no X (?:left|remaining)|none left|nothing left|not (?:a single|one|1) X left|0 X left',
       '(?:do not have|have not got|are not got) (?:any|no) (?:more X|X (?:left|any ?more))',
       `sold (?:all|every \\w+|the (?:very )?last(?: \\w+)?|the rest|my last(?: \\w+)?) ${THE}X`,
       '(?:done|finished|over) for the (?:season|year)',
@@ -46,6 +46,7 @@ const CUES: [ChangeKind, RegExp][] = [
     'renew',
     anyOf(
       'renew|extend|relist|repost|reactivate',
+      `^bump ${IT}$`,
       `(?:give|keep|run) ${IT}\\b.* (?:another|more|longer|extra)(?: 30)?(?: month| days| time|$)`,
     ),
   ],

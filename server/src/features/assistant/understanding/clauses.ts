@@ -62,7 +62,10 @@ const NEGATION = anyOf(
   '(?:keep|leave)\\b.* (?:at|as|alone)|stays?(?! up| listed| live)',
 );
 const NOT_NOW = anyOf(
-  'almost|nearly|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',
+  `(?:need|want|have|like) to (?!(?:${VERBS}|stay|be)\\b)\\w+|(?:need|want) (?:some )?more(?! time)`,
+  // The subject is something else, as in "the bugs on the X are gone".
+  '(?<!price |stock |listing |post )(?:on|in|from|around) (?:the|my) X (?:are|is)',
+  'almost|nearly|hardly|barely|few|by mistake|by accident|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',
   'will(?! you)|going to|gon|planning|plan to|tomorrow|tonight|later|next \\w+|after|in \\d+ \\w+',
   '(?:on|by|this|starting|come) (?:\\w+day|weekend)',
   'might|maybe|probably|perhaps|may be|could be|think|thinking|thought|considering|hope|hoping|wish|tempted|bet',
@@ -93,7 +96,10 @@ export function moodOf(clause: Clause, all: Clause[], cue?: RegExp): Mood {
   const later = all.slice(all.indexOf(clause) + 1);
   const isTakenBack =
     all.some(({ text }) => SECOND_THOUGHTS.test(text)) || later.some(({ text }) => BARE_DOUBT.test(text));
-  const now = rest.replace(/(?:that|which) (?:is|are) .*|(?:about to|close to) expir\w+|expir\w+ \w+/, '');
+  const now = clause.text.replace(
+    /(?:that|which) (?:is|are) .*|(?:about to|close to) expir\w+|expir\w+ \w+/,
+    '',
+  );
   if (isTakenBack || NEGATION.test(rest) || NOT_NOW.test(now)) return 'hedged';
   return isRequest ? 'request' : 'statement';
 }

@@ -5,16 +5,27 @@ import { nameWords, stem } from './wording';
 export type Mention = string[];
 
 /** Everyday words that, after goods, name something else: tomato plants are not tomatoes. */
-const FORMS = new Set(['plant', 'seed', 'seedling', 'start', 'cutting', 'bulb']);
+const FORMS = new Set([
+  'plant',
+  'seed',
+  'seedling',
+  'start',
+  'cutting',
+  'bulb',
+  'jar',
+  'carton',
+  'label',
+  'lid',
+]);
 
 /** The kinds of goods that have a name, whether or not the user lists them. */
 export class Goods {
   readonly words = new Set<string>();
   private readonly itemByName = new Map<string, string>();
 
-  constructor(items: { id: string; names: string[] }[]) {
-    for (const { id, names } of items) {
-      for (const words of names.map(nameWords)) {
+  constructor(items: { id: string; title: string; otherNames: string[] }[]) {
+    for (const { id, title, otherNames } of items) {
+      for (const words of [title, ...otherNames].map(nameWords)) {
         if (!this.itemByName.has(words.join(' '))) this.itemByName.set(words.join(' '), id);
         for (const word of words) this.words.add(word);
       }
@@ -33,9 +44,8 @@ export function maskGoods(message: string, goods: Goods, titleWords: ReadonlySet
     const root = stem(word);
     const last = runs.at(-1);
     const isCommon = COMMON_WORDS.has(word) || COMMON_WORDS.has(root);
-    const isGoods = isCommon
-      ? Boolean(last?.isGoods) && FORMS.has(root)
-      : titleWords.has(root) || goods.words.has(root);
+    const isGoods =
+      (last?.isGoods && FORMS.has(root)) || (!isCommon && (titleWords.has(root) || goods.words.has(root)));
     if (isGoods && last?.isGoods) last.words.push(word);
     else runs.push({ words: [word], isGoods });
   }

@@ -24,12 +24,17 @@ export interface SentenceModel {
   close(): Promise<void>;
 }
 
+export const fetchSentenceModel = async (
+  modelDir: string,
+  signal?: AbortSignal,
+): Promise<SentenceModelFiles> => ({
+  networkPath: await fetchPinned(NETWORK, join(modelDir, 'minilm-l6-v2.onnx'), { signal }),
+  tokenizerPath: await fetchPinned(TOKENIZER, join(modelDir, 'minilm-l6-v2-tokenizer.json'), { signal }),
+});
+
 /** Fetches MiniLM and learns the intents with it, on a thread of its own. */
 export async function openSentenceModel(modelDir: string, signal?: AbortSignal): Promise<SentenceModel> {
-  const files: SentenceModelFiles = {
-    networkPath: await fetchPinned(NETWORK, join(modelDir, 'minilm-l6-v2.onnx'), { signal }),
-    tokenizerPath: await fetchPinned(TOKENIZER, join(modelDir, 'minilm-l6-v2-tokenizer.json'), { signal }),
-  };
+  const files = await fetchSentenceModel(modelDir, signal);
   const thread = new Piscina<string, IntentOdds>({
     filename: builtFile('intents.worker.js'),
     minThreads: 1,

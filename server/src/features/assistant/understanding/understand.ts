@@ -1,5 +1,5 @@
 import { cueIn } from './change-cues';
-import { type Clause, clausesOf, type Mood, moodOf } from './clauses';
+import { anyOf, type Clause, clausesOf, type Mood, moodOf } from './clauses';
 import { type ChangeKind, type Intent, INTENTS, isChangeKind } from './examples';
 import type { IntentOdds, MatchIntent } from './intent-matcher';
 import { type Goods, maskGoods, type Mention } from './mentions';
@@ -25,6 +25,16 @@ const SURE_OF_CHANGE = 0.7;
 const SURE_OF_TOPIC = 0.25;
 /** Above this, the matcher overrules a cue in a mere statement. */
 const SURE_OTHERWISE = 0.75;
+
+/** With no plain cue, one of these must bear the matcher out, so that "give 2 jars to Maria" restocks nothing. */
+const SUPPORT: Record<ChangeKind, RegExp> = {
+  sold_out: anyOf(
+    'out|gone|last|all|every|entire|whole|none|nothing|0|sold|taken|claimed|spoken|finished|end|empty|up|rest',
+  ),
+  restock: anyOf('more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|have \\d+'),
+  renew: anyOf('longer|more|another|again|bump|refresh|keep|stay|reset|expir\\w+|days|month|clock|back'),
+  set_price: /^(?!.*\b(?:made|paid|sold|spent|earned|bought|costs? me|owes?)\b)/,
+};
 
 const QUESTIONS: Topic[] = ['worth_selling', 'expiring', 'pricing', 'sales', 'planting', 'status'];
 /** What a question about each change is really after. */
@@ -100,6 +110,6 @@ export async function understand({ masked, mentions }: Heard, matchIntent: Match
     .find((mood) => mood === 'question' || mood === 'hedged');
   if (doubt) return whole(withoutChange(intent, doubt, odds));
   const aboutOneThing = clauses.filter((clause) => clause.mentions.length).length <= 1;
-  if (odds[intent] < SURE_OF_CHANGE || !aboutOneThing) return whole('other');
+  if (odds[intent] < SURE_OF_CHANGE || !aboutOneThing || !SUPPORT[intent].test(masked)) return whole('other');
   return { intent, wording: clauses.map((clause) => clause.text).join(' '), mentions };
 }

@@ -1,7 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { addDays } from 'date-fns';
-import { interpret, type Situation } from '../interpret';
-import type { OwnListing } from '../own-listing';
-import { nameWords } from '../understanding/wording';
+import { loadCatalogue } from '../../src/features/drafts/catalogue';
+import { Goods } from '../../src/features/assistant/understanding/mentions';
+import { interpret, type Situation } from '../../src/features/assistant/interpret';
+import type { OwnListing } from '../../src/features/assistant/own-listing';
+import { nameWords } from '../../src/features/assistant/understanding/wording';
 
 const now = new Date('2026-07-15T12:00:00Z');
 
@@ -25,6 +29,7 @@ function listing(
 /** The seller whom every phrasing is scored against. */
 export const SAMPLE_SELLER = {
   now,
+  goods: new Goods(loadCatalogue()),
   listings: [
     listing('cucumbers', 'Cucumbers', 200, 'lb', { quantity: 10 }),
     listing('cherry', 'Cherry tomatoes', 400, 'pint'),
@@ -51,10 +56,10 @@ export async function outcomeOf(text: string, situation: Situation): Promise<str
 }
 
 /** Lines of "label: phrasing". A label may offer several right outcomes, as "status/expiring". */
-export const readPhrasings = (lines: string) =>
-  lines
+export const readPhrasings = (set: string) =>
+  readFileSync(join(import.meta.dirname, `${set}.txt`), 'utf8')
     .trim()
-    .split('\n')
+    .split(/\r?\n/)
     .map((line) => ({ label: line.slice(0, line.indexOf(':')), text: line.slice(line.indexOf(':') + 2) }));
 
 const isProposal = (outcome: string) => outcome.includes(' ');
