@@ -1,0 +1,1 @@
+export { OwnReportsPage as default } from '@/features/safety';
