@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
 import { SignedInOnly, useAccount } from '@/auth';
 import { AccountWatcher } from '@/features/accounts';
+import { ClaimWatcher } from '@/features/claims';
 import { ListingWatcher } from '@/features/listings';
 import { MessageAlerts } from '@/features/messages';
 import { OutboxRunner } from '@/features/outbox';
-import { VisibilityWatcher } from '@/features/safety';
+import { SafetySheets, VisibilityWatcher } from '@/features/safety';
 import { UpdateAlerts } from '@/features/updates';
 
 function NeighborWatchers() {
@@ -15,8 +16,10 @@ function NeighborWatchers() {
       <ListingWatcher />
       <UpdateAlerts />
       <MessageAlerts />
+      <ClaimWatcher />
       <OutboxRunner />
       <VisibilityWatcher />
+      <SafetySheets />
     </>
   );
 }

@@ -31,5 +31,7 @@ export const useApproving = () =>
         .then(() => router.push(`/messages/${claim.threadId}`)),
   });
 
-export const useDeclining = () => useApiMutation(api.declineClaim, { ...refreshing, success: 'Request declined' });
-export const useWithdrawing = () => useApiMutation(api.withdrawClaim, { ...refreshing, success: 'Request withdrawn' });
+export const useDeclining = () =>
+  useApiMutation(api.declineClaim, { ...refreshing, success: 'Request declined' });
+export const useWithdrawing = () =>
+  useApiMutation(api.withdrawClaim, { ...refreshing, success: 'Request withdrawn' });

@@ -12,11 +12,31 @@ interface AskingWords {
 }
 
 export const ASKING_WORDS: Record<ListingType, AskingWords> = {
-  sell: { action: 'Request', send: 'Send request', example: 'How much you’d like, and when you can come', asks: 'Would like' },
+  sell: {
+    action: 'Request',
+    send: 'Send request',
+    example: 'How much you’d like, and when you can come',
+    asks: 'Would like',
+  },
   free: { action: 'Claim', send: 'Send claim', example: 'When you can come for it', asks: 'Would like' },
-  trade: { action: 'Offer a trade', send: 'Send offer', example: 'What you can give in return', asks: 'Offers a trade for' },
-  wanted: { action: 'Offer yours', send: 'Send offer', example: 'What you have, and how much', asks: 'Can help with' },
-  plot: { action: 'Request this plot', send: 'Send request', example: 'What you’d like to grow', asks: 'Would like to grow in' },
+  trade: {
+    action: 'Offer a trade',
+    send: 'Send offer',
+    example: 'What you can give in return',
+    asks: 'Offers a trade for',
+  },
+  wanted: {
+    action: 'Offer yours',
+    send: 'Send offer',
+    example: 'What you have, and how much',
+    asks: 'Can help with',
+  },
+  plot: {
+    action: 'Request this plot',
+    send: 'Send request',
+    example: 'What you’d like to grow',
+    asks: 'Would like to grow in',
+  },
 };
 
 export const CLAIM_TAGS: Record<ClaimStatus, { label: string; tone: Tint }> = {

@@ -11,7 +11,10 @@ export interface Transcript {
 export const inOrder = (...lists: ThreadMessage[][]) =>
   [...new Map(lists.flat().map((message) => [message.seq, message])).values()].sort((a, b) => a.seq - b.seq);
 
-export async function fetchBefore(id: string, before: number = MESSAGE_LIMITS.highestSeq): Promise<Transcript> {
+export async function fetchBefore(
+  id: string,
+  before: number = MESSAGE_LIMITS.highestSeq,
+): Promise<Transcript> {
   const { items, nextCursor } = await callApi(api.listMessages, { params: { id }, query: { before } });
   return { messages: items, hasEarlier: nextCursor !== null };
 }

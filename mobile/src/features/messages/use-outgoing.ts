@@ -18,7 +18,11 @@ const deliver = (threadId: string, body: UnsentMessage) =>
   });
 
 /** Messages on their way, or failed. One leaves the list when it is seen among the `sent`. */
-export function useOutgoing(threadId: string, sent: ThreadMessage[], onSent: (message: ThreadMessage) => void) {
+export function useOutgoing(
+  threadId: string,
+  sent: ThreadMessage[],
+  onSent: (message: ThreadMessage) => void,
+) {
   const [tried, setTried] = useState<UnsentMessage[]>([]);
   const change = (next: UnsentMessage) =>
     setTried((list) => list.map((message) => (message.clientId === next.clientId ? next : message)));

@@ -30,7 +30,10 @@ export function useTranscript(threadId: string, edition: string) {
   const earlier = useMutation({
     mutationFn: () => fetchBefore(threadId, held()?.messages[0]?.seq),
     onSuccess: (page) =>
-      queryClient.setQueryData(queryKey, { ...page, messages: inOrder(page.messages, held()?.messages ?? []) }),
+      queryClient.setQueryData(queryKey, {
+        ...page,
+        messages: inOrder(page.messages, held()?.messages ?? []),
+      }),
     onError: notifyProblem,
   });
 

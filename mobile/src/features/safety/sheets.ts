@@ -10,8 +10,12 @@ export interface SafetySubject {
 }
 
 /** Held above the screens, so that a half-written report outlives the listing or request that it is about. */
-export const useSafetySheet = create<{ open?: { sheet: 'report' | 'block'; subject: SafetySubject } }>(() => ({}));
+export const useSafetySheet = create<{ open?: { sheet: 'report' | 'block'; subject: SafetySubject } }>(
+  () => ({}),
+);
 
-export const startReport = (subject: SafetySubject) => useSafetySheet.setState({ open: { sheet: 'report', subject } });
-export const startBlock = (subject: SafetySubject) => useSafetySheet.setState({ open: { sheet: 'block', subject } });
+export const startReport = (subject: SafetySubject) =>
+  useSafetySheet.setState({ open: { sheet: 'report', subject } });
+export const startBlock = (subject: SafetySubject) =>
+  useSafetySheet.setState({ open: { sheet: 'block', subject } });
 export const closeSafetySheet = () => useSafetySheet.setState({ open: undefined });

@@ -28,7 +28,13 @@ function ClaimButtons({ listing, onAsk }: { listing: Listing; onAsk: () => void 
         <Text variant="callout" className="flex-1">
           Waiting for {listing.owner.displayName} to answer
         </Text>
-        <Button small variant="secondary" label="Withdraw" busy={withdrawing.isPending} onPress={() => withdrawing.mutate({ params: { id: latest.id } })} />
+        <Button
+          small
+          variant="secondary"
+          label="Withdraw"
+          busy={withdrawing.isPending}
+          onPress={() => withdrawing.mutate({ params: { id: latest.id } })}
+        />
       </View>
     );
   }
@@ -46,7 +52,14 @@ function ClaimButtons({ listing, onAsk }: { listing: Listing; onAsk: () => void 
           onPress={onAsk}
         />
       )}
-      {threadId ? <Button className="flex-1" variant="tinted" label="Open chat" onPress={() => router.push(`/messages/${threadId}`)} /> : null}
+      {threadId ? (
+        <Button
+          className="flex-1"
+          variant="tinted"
+          label="Open chat"
+          onPress={() => router.push(`/messages/${threadId}`)}
+        />
+      ) : null}
     </View>
   );
 }
@@ -54,7 +67,10 @@ function ClaimButtons({ listing, onAsk }: { listing: Listing; onAsk: () => void 
 function AskingSheet({ listing, onClose }: { listing: Listing; onClose: () => void }) {
   const { action, send, example } = ASKING_WORDS[listing.type];
   const { control, submit, formState } = useSchemaForm(api.createClaim.body, { message: '' });
-  const claiming = useApiMutation(api.createClaim, { invalidates: CLAIM_READS, success: `Sent to ${listing.owner.displayName}` });
+  const claiming = useApiMutation(api.createClaim, {
+    invalidates: CLAIM_READS,
+    success: `Sent to ${listing.owner.displayName}`,
+  });
   const ask = submit(async (body) => {
     await claiming.mutateAsync({ params: { id: listing.id }, body });
     onClose();
@@ -79,7 +95,13 @@ function AskingSheet({ listing, onClose }: { listing: Listing; onClose: () => vo
           If {listing.owner.displayName} approves, a private chat opens to arrange pickup.
         </Text>
       </View>
-      <TextField multiline control={control} name="message" label="Message (optional)" placeholder={example} />
+      <TextField
+        multiline
+        control={control}
+        name="message"
+        label="Message (optional)"
+        placeholder={example}
+      />
     </Sheet>
   );
 }

@@ -15,7 +15,11 @@ export function ClaimCard({ claim }: { claim: ClaimRequest }) {
   const other = sent ? claim.owner : claim.requester;
   const waiting = claim.status === 'pending';
   return (
-    <Card role="group" aria-label={`${claim.listingTitle}, ${sent ? 'to' : 'from'} ${other.displayName}`} className="gap-3 pb-1">
+    <Card
+      role="group"
+      aria-label={`${claim.listingTitle}, ${sent ? 'to' : 'from'} ${other.displayName}`}
+      className="gap-3 pb-1"
+    >
       <View className="flex-row items-center gap-3">
         <Avatar name={other.displayName} size={40} />
         <View className="flex-1">
@@ -43,7 +47,13 @@ export function ClaimCard({ claim }: { claim: ClaimRequest }) {
       <View>
         {waiting && (sent ? <SenderButtons claim={claim} /> : <SellerButtons claim={claim} />)}
         {claim.threadId ? (
-          <Button small variant="tinted" icon="chatbubble-outline" label="Open chat" onPress={() => router.push(`/messages/${claim.threadId}`)} />
+          <Button
+            small
+            variant="tinted"
+            icon="chatbubble-outline"
+            label="Open chat"
+            onPress={() => router.push(`/messages/${claim.threadId}`)}
+          />
         ) : null}
         <SafetyLinks targetType="claim" targetId={claim.id} userId={other.id} userName={other.displayName} />
       </View>
@@ -55,8 +65,21 @@ function SellerButtons({ claim: { id } }: { claim: ClaimRequest }) {
   const [approving, declining] = [useApproving(), useDeclining()];
   return (
     <View className="flex-row gap-2">
-      <Button small variant="secondary" label="Decline" className="flex-1" busy={declining.isPending} onPress={() => declining.mutate({ params: { id } })} />
-      <Button small label="Approve" className="flex-1" busy={approving.isPending} onPress={() => approving.mutate({ params: { id } })} />
+      <Button
+        small
+        variant="secondary"
+        label="Decline"
+        className="flex-1"
+        busy={declining.isPending}
+        onPress={() => declining.mutate({ params: { id } })}
+      />
+      <Button
+        small
+        label="Approve"
+        className="flex-1"
+        busy={approving.isPending}
+        onPress={() => approving.mutate({ params: { id } })}
+      />
     </View>
   );
 }
@@ -65,8 +88,21 @@ function SenderButtons({ claim: { id, listingId } }: { claim: ClaimRequest }) {
   const withdrawing = useWithdrawing();
   return (
     <View className="flex-row gap-2">
-      <Button small variant="secondary" label="Withdraw" className="flex-1" busy={withdrawing.isPending} onPress={() => withdrawing.mutate({ params: { id } })} />
-      <Button small variant="tinted" label="View listing" className="flex-1" onPress={() => router.push(`/listings/${listingId}`)} />
+      <Button
+        small
+        variant="secondary"
+        label="Withdraw"
+        className="flex-1"
+        busy={withdrawing.isPending}
+        onPress={() => withdrawing.mutate({ params: { id } })}
+      />
+      <Button
+        small
+        variant="tinted"
+        label="View listing"
+        className="flex-1"
+        onPress={() => router.push(`/listings/${listingId}`)}
+      />
     </View>
   );
 }

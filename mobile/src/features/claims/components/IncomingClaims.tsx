@@ -10,14 +10,21 @@ const MOST_SHOWN = 3;
 export function IncomingClaims() {
   const waiting = useApiPages(api.listIncomingClaims, { query: { tray: 'waiting' } });
   const inbox = useApiQuery(api.getRequestInbox).data;
-  const counts = inbox && [inbox.waiting && `${inbox.waiting} waiting`, inbox.held && `${inbox.held} held back`].filter(Boolean);
+  const counts =
+    inbox &&
+    [inbox.waiting && `${inbox.waiting} waiting`, inbox.held && `${inbox.held} held back`].filter(Boolean);
   return (
     <View className="gap-3">
       {waiting.items.slice(0, MOST_SHOWN).map((claim) => (
         <ClaimCard key={claim.id} claim={claim} />
       ))}
       <RowGroup>
-        <Row icon="hand-left-outline" label="Requests" value={counts && (counts.join(', ') || 'None waiting')} href="/requests?view=received" />
+        <Row
+          icon="hand-left-outline"
+          label="Requests"
+          value={counts && (counts.join(', ') || 'None waiting')}
+          href="/requests?view=received"
+        />
       </RowGroup>
     </View>
   );

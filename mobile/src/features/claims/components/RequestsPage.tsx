@@ -13,9 +13,15 @@ const VIEWS = [
 ];
 
 const EMPTY_TRAYS: Record<ClaimTray, { title: string; message: string }> = {
-  waiting: { title: 'No requests waiting', message: 'When a neighbor asks for one of your listings, you answer here.' },
+  waiting: {
+    title: 'No requests waiting',
+    message: 'When a neighbor asks for one of your listings, you answer here.',
+  },
   held: { title: 'Nothing held back', message: 'Requests that are held back wait here, and raise no alert.' },
-  past: { title: 'No past requests', message: 'Answered and withdrawn requests stay here, where you can still report them.' },
+  past: {
+    title: 'No past requests',
+    message: 'Answered and withdrawn requests stay here, where you can still report them.',
+  },
 };
 
 const asCard = (claim: ClaimRequest) => <ClaimCard key={claim.id} claim={claim} />;
@@ -25,7 +31,12 @@ export function RequestsPage() {
   return (
     <Screen title="Requests" back="/market" scroll={false}>
       <View className="px-4 pb-2">
-        <Segments label="Requests" options={VIEWS} value={received ? 'received' : 'sent'} onChange={(view) => router.setParams({ view })} />
+        <Segments
+          label="Requests"
+          options={VIEWS}
+          value={received ? 'received' : 'sent'}
+          onChange={(view) => router.setParams({ view })}
+        />
       </View>
       {received ? <Received /> : <Sent />}
     </Screen>
@@ -76,5 +87,12 @@ function Received() {
       )}
     </View>
   );
-  return <PagedList query={claims} header={header} renderItem={asCard} empty={<EmptyView icon="file-tray-outline" {...EMPTY_TRAYS[tray]} />} />;
+  return (
+    <PagedList
+      query={claims}
+      header={header}
+      renderItem={asCard}
+      empty={<EmptyView icon="file-tray-outline" {...EMPTY_TRAYS[tray]} />}
+    />
+  );
 }

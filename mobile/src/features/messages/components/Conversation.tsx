@@ -43,20 +43,39 @@ export function Conversation({ thread, edition }: { thread: ThreadDetail; editio
       renderItem={({ item, index }) => {
         const previous = latestFirst[index + 1];
         const startsDay = !previous || !isSameDay(previous.createdAt, item.createdAt);
-        return <MessageLine message={item} mine={item.senderId === myId} startsDay={startsDay} startsTurn={previous?.senderId !== item.senderId} />;
+        return (
+          <MessageLine
+            message={item}
+            mine={item.senderId === myId}
+            startsDay={startsDay}
+            startsTurn={previous?.senderId !== item.senderId}
+          />
+        );
       }}
       ListHeaderComponent={
         <View>
           {unsent.map((message) => (
             <View key={message.clientId} className="pt-1">
-              <Bubble mine text={message.text} time={message.failure ? undefined : 'Sending…'} failure={message.failure} onRetry={() => retry(message)} />
+              <Bubble
+                mine
+                text={message.text}
+                time={message.failure ? undefined : 'Sending…'}
+                failure={message.failure}
+                onRetry={() => retry(message)}
+              />
             </View>
           ))}
         </View>
       }
       ListFooterComponent={
         hasEarlier ? (
-          <Button small variant="plain" label="Show earlier messages" busy={earlier.isPending} onPress={() => earlier.mutate()} />
+          <Button
+            small
+            variant="plain"
+            label="Show earlier messages"
+            busy={earlier.isPending}
+            onPress={() => earlier.mutate()}
+          />
         ) : (
           <ThreadOpening thread={thread} />
         )
@@ -80,7 +99,12 @@ export function Conversation({ thread, edition }: { thread: ThreadDetail; editio
         ) : (
           <>
             <ThreadShortcuts thread={thread} onSent={hear} />
-            <Composer value={draft} onChange={setDraft} onSend={sendDraft} maxLength={MESSAGE_LIMITS.characters} />
+            <Composer
+              value={draft}
+              onChange={setDraft}
+              onSend={sendDraft}
+              maxLength={MESSAGE_LIMITS.characters}
+            />
           </>
         )}
       </ActionBar>

@@ -1,8 +1,8 @@
 import { api } from '@market/contract';
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { invalidate } from '@/api';
 import { useAccount } from '@/auth';
-import { pushService } from '@/notifications';
+import { notify } from '@/lib';
 import { useOnConnect, useServerEvent } from '@/socket';
 import { previewOf } from '../wording';
 
@@ -20,7 +20,12 @@ export function MessageAlerts() {
     const mine = message.senderId === account.id;
     // The open thread marks itself read, and that event refreshes the counts.
     if (mine || !onScreen) void refreshCounts();
-    if (!mine && !onScreen) void pushService.present({ id: message.id, title: message.senderName, body: previewOf(message), link });
+    if (!mine && !onScreen)
+      notify(message.senderName, {
+        tone: 'info',
+        detail: previewOf(message),
+        onPress: () => router.push(link),
+      });
   });
   useServerEvent('thread.read', refreshCounts);
   useServerEvent('thread.updated', refreshThreads);

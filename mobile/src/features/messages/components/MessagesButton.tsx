@@ -5,5 +5,12 @@ import { IconButton } from '@/ui';
 
 export function MessagesButton() {
   const unread = useApiQuery(api.countUnreadMessages).data?.unreadCount;
-  return <IconButton icon="chatbubble-outline" label="Messages" badge={unread} onPress={() => router.push('/messages')} />;
+  return (
+    <IconButton
+      icon="chatbubble-outline"
+      label="Messages"
+      badge={unread}
+      onPress={() => router.push('/messages')}
+    />
+  );
 }

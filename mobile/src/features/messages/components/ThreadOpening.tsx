@@ -28,7 +28,12 @@ export function ThreadOpening({ thread }: { thread: ThreadDetail }) {
       {isOrder ? (
         <Button small variant="plain" label="View order" onPress={() => router.push(`/orders/${sourceId}`)} />
       ) : listingId && !frozen ? (
-        <Button small variant="plain" label="View listing" onPress={() => router.push(`/listings/${listingId}`)} />
+        <Button
+          small
+          variant="plain"
+          label="View listing"
+          onPress={() => router.push(`/listings/${listingId}`)}
+        />
       ) : (
         <View className="h-1" />
       )}

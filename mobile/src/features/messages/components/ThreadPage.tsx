@@ -16,7 +16,11 @@ export function ThreadPage() {
       subtitle={subject}
       back="/messages"
       scroll={false}
-      actions={other?.id && <SafetyIcons targetType="thread" targetId={id} userId={other.id} userName={other.displayName} />}
+      actions={
+        other?.id && (
+          <SafetyIcons targetType="thread" targetId={id} userId={other.id} userName={other.displayName} />
+        )
+      }
     >
       <View className={query.data ? 'flex-1' : 'flex-1 px-4'}>
         <QueryView query={query}>

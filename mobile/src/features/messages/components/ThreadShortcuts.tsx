@@ -7,7 +7,13 @@ import { notify } from '@/lib';
 import { Button, Chip, Sheet, Text } from '@/ui';
 
 /** How to pay, for the one who pays; saved directions, for the one whose spot it is. */
-export function ThreadShortcuts({ thread, onSent }: { thread: ThreadDetail; onSent: (message: ThreadMessage) => void }) {
+export function ThreadShortcuts({
+  thread,
+  onSent,
+}: {
+  thread: ThreadDetail;
+  onSent: (message: ThreadMessage) => void;
+}) {
   const { id, other, paymentHandles, savedDirections } = thread;
   const [paying, setPaying] = useState(false);
   const directions = useApiMutation(api.sendDirections, { onSuccess: onSent });
@@ -15,14 +21,29 @@ export function ThreadShortcuts({ thread, onSent }: { thread: ThreadDetail; onSe
 
   function sendDirections() {
     if (savedDirections) directions.mutate({ params: { id } });
-    else notify('No directions saved', { tone: 'info', detail: 'Add them to your pickup spot in My Market, then send them with one tap.' });
+    else
+      notify('No directions saved', {
+        tone: 'info',
+        detail: 'Add them to your pickup spot in My Market, then send them with one tap.',
+      });
   }
 
   return (
     <View className="-mb-1 -mt-2 flex-row flex-wrap gap-x-2">
-      {savedDirections !== null && <Chip icon="location-outline" label="Send directions" disabled={directions.isPending} onPress={sendDirections} />}
+      {savedDirections !== null && (
+        <Chip
+          icon="location-outline"
+          label="Send directions"
+          disabled={directions.isPending}
+          onPress={sendDirections}
+        />
+      )}
       {paymentHandles.length > 0 && (
-        <Chip icon="wallet-outline" label={`Pay by ${paymentHandles.map(({ label }) => label).join(', ')}`} onPress={() => setPaying(true)} />
+        <Chip
+          icon="wallet-outline"
+          label={`Pay by ${paymentHandles.map(({ label }) => label).join(', ')}`}
+          onPress={() => setPaying(true)}
+        />
       )}
       <Sheet open={paying} title={`Paying ${other.displayName}`} onClose={() => setPaying(false)}>
         {paymentHandles.map((handle, at) => (
@@ -48,7 +69,13 @@ function HandleRow({ label, value }: ThreadDetail['paymentHandles'][number]) {
           {value}
         </Text>
       </View>
-      <Button small variant="plain" icon={copied ? 'checkmark' : 'copy-outline'} label={copied ? 'Copied' : 'Copy'} onPress={() => setStringAsync(value).then(setCopied)} />
+      <Button
+        small
+        variant="plain"
+        icon={copied ? 'checkmark' : 'copy-outline'}
+        label={copied ? 'Copied' : 'Copy'}
+        onPress={() => setStringAsync(value).then(setCopied)}
+      />
     </View>
   );
 }

@@ -9,7 +9,11 @@ import { briefTime, previewOf } from '../wording';
 export function ThreadsPage() {
   const threads = useApiPages(api.listThreads);
   return (
-    <Screen title="Messages" scroll={false} actions={<Button small variant="plain" label="Requests" onPress={() => router.push('/requests')} />}>
+    <Screen
+      title="Messages"
+      scroll={false}
+      actions={<Button small variant="plain" label="Requests" onPress={() => router.push('/requests')} />}
+    >
       <PagedList
         query={threads}
         gap={8}
@@ -36,7 +40,9 @@ function ThreadRow({ thread }: { thread: Thread }) {
   return (
     <Card
       role="link"
-      aria-label={[other.displayName, subject, unread && `${unreadCount} unread`, preview].filter(Boolean).join(', ')}
+      aria-label={[other.displayName, subject, unread && `${unreadCount} unread`, preview]
+        .filter(Boolean)
+        .join(', ')}
       className="flex-row items-center gap-3 py-3"
       onPress={() => router.push(`/messages/${id}`)}
     >
@@ -62,7 +68,13 @@ function ThreadRow({ thread }: { thread: Thread }) {
           </Text>
         ) : null}
         <View className="flex-row items-center gap-2">
-          <Text variant="callout" strong={unread} tone={unread ? 'main' : 'second'} numberOfLines={1} className="flex-1">
+          <Text
+            variant="callout"
+            strong={unread}
+            tone={unread ? 'main' : 'second'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {preview}
           </Text>
           <CountBadge count={unreadCount} />

@@ -15,7 +15,11 @@ const EFFECTS: { icon: IconName; title: string; detail: string }[] = [
     title: 'Open requests and orders are canceled',
     detail: 'You can still read and report your conversations.',
   },
-  { icon: 'notifications-off-outline', title: 'They won’t be told', detail: 'You can unblock them in Settings.' },
+  {
+    icon: 'notifications-off-outline',
+    title: 'They won’t be told',
+    detail: 'You can unblock them in Settings.',
+  },
 ];
 
 export function BlockSheet({ subject }: { subject: SafetySubject }) {

@@ -33,7 +33,8 @@ function BlockedCard({ person: { id, displayName, blockedAt } }: { person: Block
   async function unblock() {
     const sure = await askToConfirm({
       title: `Unblock ${displayName}?`,
-      message: 'They will be able to find your listings and send you requests. Follows, requests and conversations that the block ended stay ended.',
+      message:
+        'They will be able to find your listings and send you requests. Follows, requests and conversations that the block ended stay ended.',
       confirmLabel: 'Unblock',
     });
     if (sure) unblocking.mutate({ params: { userId: id } });
@@ -59,7 +60,14 @@ function BlockedCard({ person: { id, displayName, blockedAt } }: { person: Block
           label={`Report ${displayName}`}
           onPress={() => startReport({ targetType: 'user', targetId: id, userId: id, userName: displayName })}
         />
-        <Button small variant="secondary" label="Unblock" aria-label={`Unblock ${displayName}`} busy={unblocking.isPending} onPress={unblock} />
+        <Button
+          small
+          variant="secondary"
+          label="Unblock"
+          aria-label={`Unblock ${displayName}`}
+          busy={unblocking.isPending}
+          onPress={unblock}
+        />
       </View>
     </Card>
   );

@@ -11,7 +11,12 @@ const STATUS_TAGS = {
   dismissed: { label: 'Closed', tone: 'neutral' },
 } as const;
 
-const KINDS: Record<TargetType, string> = { listing: 'Listing', market: 'Market', thread: 'Conversation', user: 'Person' };
+const KINDS: Record<TargetType, string> = {
+  listing: 'Listing',
+  market: 'Market',
+  thread: 'Conversation',
+  user: 'Person',
+};
 
 export function OwnReportsPage() {
   const reports = useApiPages(api.listOwnReports, {}, { persist: false, staleTime: 0 });
@@ -26,7 +31,13 @@ export function OwnReportsPage() {
         query={reports}
         header={reports.items.length > 0 ? note : undefined}
         renderItem={(report) => <ReportCard key={report.id} report={report} />}
-        empty={<EmptyView icon="flag-outline" title="No reports" message="When you report something, you can follow it here and save a copy." />}
+        empty={
+          <EmptyView
+            icon="flag-outline"
+            title="No reports"
+            message="When you report something, you can follow it here and save a copy."
+          />
+        }
       />
     </Screen>
   );
@@ -51,7 +62,14 @@ function ReportCard({ report }: { report: FiledReport }) {
         </Text>
       </View>
       {report.outcome ? <Callout tone={tag.tone} message={report.outcome} /> : null}
-      <Button small variant="secondary" icon="download-outline" label="Save a copy" busy={copy.isPending} onPress={() => copy.mutate()} />
+      <Button
+        small
+        variant="secondary"
+        icon="download-outline"
+        label="Save a copy"
+        busy={copy.isPending}
+        onPress={() => copy.mutate()}
+      />
     </Card>
   );
 }

@@ -18,7 +18,12 @@ export function ReportFlow({ subject }: { subject: SafetySubject }) {
   }
 
   return filed ? (
-    <Receipt report={filed} subject={subject} justBlocked={blocking.isSuccess} blockFailure={blocking.error?.message} />
+    <Receipt
+      report={filed}
+      subject={subject}
+      justBlocked={blocking.isSuccess}
+      blockFailure={blocking.error?.message}
+    />
   ) : (
     <ReportForm subject={subject} onFiled={onFiled} />
   );
@@ -35,7 +40,12 @@ function Receipt({ report, subject, justBlocked, blockFailure }: ReceiptProps) {
   const copy = useSavingCopy(report.id);
   const blocked = useHasBlocked(subject.userId) || justBlocked;
   return (
-    <Sheet open title="Report sent" onClose={closeSafetySheet} footer={<Button label="Done" onPress={closeSafetySheet} />}>
+    <Sheet
+      open
+      title="Report sent"
+      onClose={closeSafetySheet}
+      footer={<Button label="Done" onPress={closeSafetySheet} />}
+    >
       <View className="items-center gap-3 px-2 py-2">
         <View className="h-16 w-16 items-center justify-center rounded-full bg-success-tint">
           <Icon name="shield-checkmark" size={30} tone="success" />
@@ -48,9 +58,20 @@ function Receipt({ report, subject, justBlocked, blockFailure }: ReceiptProps) {
       {report.reason === 'threat' && <DangerNote />}
       {blockFailure ? <Callout tone="danger" title="Not blocked yet" message={blockFailure} /> : null}
       {!blocked && (
-        <Button variant="secondary" icon="ban-outline" label={`Block ${subject.userName}`} onPress={() => startBlock(subject)} />
+        <Button
+          variant="secondary"
+          icon="ban-outline"
+          label={`Block ${subject.userName}`}
+          onPress={() => startBlock(subject)}
+        />
       )}
-      <Button variant="secondary" icon="download-outline" label="Save a copy" busy={copy.isPending} onPress={() => copy.mutate()} />
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label="Save a copy"
+        busy={copy.isPending}
+        onPress={() => copy.mutate()}
+      />
     </Sheet>
   );
 }

@@ -1,11 +1,28 @@
-import { api, REASONS_BY_TARGET, REPORT_REASON_LABELS, type FiledReport, type ReportableType } from '@market/contract';
+import {
+  api,
+  REASONS_BY_TARGET,
+  REPORT_REASON_LABELS,
+  type FiledReport,
+  type ReportableType,
+} from '@market/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Linking } from 'react-native';
 import { notifyProblem, useApiMutation, useApiPages } from '@/api';
 import { useAccount } from '@/auth';
 import { showDay } from '@/lib';
-import { Button, Callout, ChipsField, FormProblem, SelectField, Sheet, Text, TextField, Toggle, useSchemaForm } from '@/ui';
+import {
+  Button,
+  Callout,
+  ChipsField,
+  FormProblem,
+  SelectField,
+  Sheet,
+  Text,
+  TextField,
+  Toggle,
+  useSchemaForm,
+} from '@/ui';
 import { useHasBlocked } from '../hooks';
 import { closeSafetySheet, type SafetySubject } from '../sheets';
 import { BlockEndings } from './BlockEndings';
@@ -40,7 +57,11 @@ interface Props {
 }
 
 export function ReportForm({ subject: { targetType, targetId, userId, userName }, onFiled }: Props) {
-  const { control, submit, formState } = useSchemaForm(api.createReport.body, { targetType, targetId, text: '' });
+  const { control, submit, formState } = useSchemaForm(api.createReport.body, {
+    targetType,
+    targetId,
+    text: '',
+  });
   const [reason, text] = useWatch({ control, name: ['reason', 'text'] });
   const [alsoBlock, setAlsoBlock] = useState(false);
   const blocked = useHasBlocked(userId);
@@ -48,7 +69,11 @@ export function ReportForm({ subject: { targetType, targetId, userId, userName }
   const hasBlocks = useAccount().blockedIds.length > 0;
   const earlier = useApiPages(api.listBlocks, {}, { enabled: returning && hasBlocks })
     .items.filter(({ id }) => id !== userId)
-    .map(({ id, displayName, blockedAt }) => ({ value: id, label: displayName, detail: `Blocked ${showDay(blockedAt)}` }));
+    .map(({ id, displayName, blockedAt }) => ({
+      value: id,
+      label: displayName,
+      detail: `Blocked ${showDay(blockedAt)}`,
+    }));
   const reasons = REASONS_BY_TARGET[targetType === 'claim' || targetType === 'order' ? 'user' : targetType];
 
   const reporting = useApiMutation(api.createReport, { invalidates: [api.listOwnReports] });
@@ -66,7 +91,11 @@ export function ReportForm({ subject: { targetType, targetId, userId, userName }
       footer={
         <>
           <FormProblem control={control} />
-          <Button label={alsoBlock ? 'Send report and block' : 'Send report'} busy={formState.isSubmitting} onPress={send} />
+          <Button
+            label={alsoBlock ? 'Send report and block' : 'Send report'}
+            busy={formState.isSubmitting}
+            onPress={send}
+          />
         </>
       }
     >
@@ -81,7 +110,13 @@ export function ReportForm({ subject: { targetType, targetId, userId, userName }
         options={reasons.map((value) => ({ value, label: REPORT_REASON_LABELS[value] }))}
       />
       {returning && earlier.length > 0 && (
-        <SelectField control={control} name="earlierUserId" label="Who is back?" placeholder="I’m not sure" options={earlier} />
+        <SelectField
+          control={control}
+          name="earlierUserId"
+          label="Who is back?"
+          placeholder="I’m not sure"
+          options={earlier}
+        />
       )}
       <TextField multiline control={control} name="text" label="Details (optional)" />
       {!blocked && (

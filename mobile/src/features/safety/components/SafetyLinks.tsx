@@ -31,5 +31,7 @@ export function SafetyLinks(subject: SafetySubject) {
 
 /** The same, for a header. */
 export function SafetyIcons(subject: SafetySubject) {
-  return useSafetyActions(subject).map((action) => <IconButton key={action.label} tone="second" {...action} />);
+  return useSafetyActions(subject).map((action) => (
+    <IconButton key={action.label} tone="second" {...action} />
+  ));
 }

@@ -7,5 +7,9 @@ export function SafetySheets() {
   const open = useSafetySheet((state) => state.open);
   useEffect(() => closeSafetySheet, []);
   if (!open) return null;
-  return open.sheet === 'report' ? <ReportFlow subject={open.subject} /> : <BlockSheet subject={open.subject} />;
+  return open.sheet === 'report' ? (
+    <ReportFlow subject={open.subject} />
+  ) : (
+    <BlockSheet subject={open.subject} />
+  );
 }
