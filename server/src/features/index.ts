@@ -18,6 +18,7 @@ import { operationsFeature } from './operations';
 import { ordersFeature } from './orders';
 import { plannerFeature } from './planner';
 import { safetyFeature } from './safety';
+import { storefrontFeature } from './storefront';
 import { updatesFeature } from './updates';
 
 /** Listeners run in this order. */
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   dropsFeature,
   basketsFeature,
   followingFeature,
+  storefrontFeature,
   messagesFeature,
   claimsFeature,
   notebookFeature,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../../platform/db/columns';
 
@@ -15,7 +16,7 @@ export const users = pgTable('users', {
   marketId: uuid(),
   suspendedUntil: instant(),
   createdAt: createdAt(),
-});
+}, (table) => [index().on(table.suspendedUntil).where(sql`suspended_until is not null`)]);
 
 /** A column for the user whose deletion takes the row with it. */
 export const ownedByUser = () =>

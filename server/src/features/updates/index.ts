@@ -1,6 +1,16 @@
 import type { Feature } from '../../platform/feature';
+import { mailDigests } from './digests';
+import { forgetOldNotices, noticeSource } from './notices';
+import { routes } from './routes';
+import { providesUpdates } from './sources';
 
-export const updatesFeature: Feature = {};
+export const updatesFeature: Feature = {
+  routes,
+  listeners: [providesUpdates(noticeSource)],
+  sweeps: [mailDigests, forgetOldNotices],
+};
 
-export { sendNotice, type Notice } from './notices';
 export { unreadMessagesWanted, type DigestLine } from './digest-lines';
+export { refreshInboxes } from './inbox';
+export { sendNotice, type Notice } from './notices';
+export { inQueryRange, providesUpdates, type UpdateSource } from './sources';
