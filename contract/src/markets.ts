@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Neighbor } from './accounts';
-import { endpoint } from './endpoint';
-import { Cents, Id, IdParam, Instant, MediaKey, typedLine, typedText } from './fields';
+import { endpoint, pageOf } from './endpoint';
+import { Cents, Id, IdParam, Instant, MediaKey, PageQuery, typedLine, typedText } from './fields';
+import { Listing } from './listings';
 import { OwnSpot, PickupSpot } from './spots';
 
 export const FOLLOW_LEVELS = ['everything', 'drops', 'muted'] as const;
@@ -89,9 +90,18 @@ export const marketsApi = {
   getMarket: endpoint({
     method: 'GET',
     path: '/markets/:id',
-    summary: 'Read a Market. `GET /listings?marketId=` lists what it offers',
+    summary: 'Read a Market',
     access: 'viewer',
     params: IdParam,
     reply: Market,
+  }),
+  listMarketListings: endpoint({
+    method: 'GET',
+    path: '/markets/:id/listings',
+    summary: "List a Market's active or sold-out listings, newest first",
+    access: 'viewer',
+    params: IdParam,
+    query: PageQuery.extend({ shelf: z.enum(['active', 'sold_out']).default('active') }),
+    reply: pageOf(Listing),
   }),
 };

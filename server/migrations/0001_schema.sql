@@ -125,6 +125,44 @@ CREATE TABLE "drops" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "event_listings" (
+	"event_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "event_listings_event_id_listing_id_pk" PRIMARY KEY("event_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_reads" (
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	CONSTRAINT "event_reads_user_id_event_id_pk" PRIMARY KEY("user_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"user_id" uuid NOT NULL,
+	"market_id" uuid NOT NULL,
+	"listings_since" timestamp (3) with time zone,
+	"drops_since" timestamp (3) with time zone,
+	"seen_through" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_user_id_market_id_pk" PRIMARY KEY("user_id","market_id")
+);
+--> statement-breakpoint
+CREATE TABLE "market_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"market_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"drop_id" uuid,
+	"first_at" timestamp (3) with time zone NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "market_events_dropId_kind_unique" UNIQUE("drop_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "restock_alerts" (
+	"listing_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "restock_alerts_listing_id_user_id_pk" PRIMARY KEY("listing_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "grow_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"log_id" uuid NOT NULL,
@@ -435,10 +473,27 @@ CREATE TABLE "vanished_listings" (
 	"kept_until" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"alerts_on" boolean DEFAULT true NOT NULL,
+	"email_updates" boolean DEFAULT false NOT NULL,
+	"email_messages" boolean DEFAULT false NOT NULL,
+	"email_pace" text DEFAULT 'daily' NOT NULL,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"confirm_token_hash" text,
+	"confirm_by" timestamp (3) with time zone,
+	"unsubscribe_token" text NOT NULL,
+	"mailed_through" timestamp (3) with time zone NOT NULL,
+	"digest_due_at" timestamp (3) with time zone,
+	CONSTRAINT "alert_settings_confirmTokenHash_unique" UNIQUE("confirm_token_hash"),
+	CONSTRAINT "alert_settings_unsubscribeToken_unique" UNIQUE("unsubscribe_token")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"about_user_id" uuid,
+	"listing_id" uuid,
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
@@ -483,6 +538,16 @@ ALTER TABLE "drafts" ADD CONSTRAINT "drafts_listing_id_listings_id_fk" FOREIGN K
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seller_memories" ADD CONSTRAINT "seller_memories_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drops" ADD CONSTRAINT "drops_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_listings" ADD CONSTRAINT "event_listings_event_id_market_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."market_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_listings" ADD CONSTRAINT "event_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reads" ADD CONSTRAINT "event_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reads" ADD CONSTRAINT "event_reads_event_id_market_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."market_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "market_events" ADD CONSTRAINT "market_events_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "market_events" ADD CONSTRAINT "market_events_drop_id_drops_id_fk" FOREIGN KEY ("drop_id") REFERENCES "public"."drops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grow_entries" ADD CONSTRAINT "grow_entries_log_id_grow_logs_id_fk" FOREIGN KEY ("log_id") REFERENCES "public"."grow_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grow_logs" ADD CONSTRAINT "grow_logs_plot_listing_id_listings_id_fk" FOREIGN KEY ("plot_listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grow_logs" ADD CONSTRAINT "grow_logs_grower_id_users_id_fk" FOREIGN KEY ("grower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -521,11 +586,14 @@ ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_moderator_id_users_id_
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vanished_listings" ADD CONSTRAINT "vanished_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_suspended_until_index" ON "users" USING btree ("suspended_until") WHERE suspended_until is not null;--> statement-breakpoint
 CREATE INDEX "assistant_actions_owner_id_index" ON "assistant_actions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "assistant_actions_created_at_index" ON "assistant_actions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "baskets_market_id_index" ON "baskets" USING btree ("market_id");--> statement-breakpoint
@@ -545,6 +613,12 @@ CREATE INDEX "seller_memories_owner_id_item_id_index" ON "seller_memories" USING
 CREATE INDEX "seller_memories_listing_id_index" ON "seller_memories" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "drops_market_id_ends_at_index" ON "drops" USING btree ("market_id","ends_at");--> statement-breakpoint
 CREATE INDEX "drops_ends_at_index" ON "drops" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "event_listings_listing_id_index" ON "event_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "event_reads_event_id_index" ON "event_reads" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "follows_market_id_listings_since_index" ON "follows" USING btree ("market_id","listings_since");--> statement-breakpoint
+CREATE INDEX "market_events_market_id_last_at_index" ON "market_events" USING btree ("market_id","last_at");--> statement-breakpoint
+CREATE INDEX "market_events_last_at_index" ON "market_events" USING btree ("last_at");--> statement-breakpoint
+CREATE INDEX "restock_alerts_user_id_index" ON "restock_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "grow_entries_log_id_date_created_at_id_index" ON "grow_entries" USING btree ("log_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "grow_entries_photos" ON "grow_entries" USING gin ("photos");--> statement-breakpoint
 CREATE INDEX "grow_logs_grower_id_index" ON "grow_logs" USING btree ("grower_id");--> statement-breakpoint
@@ -599,6 +673,9 @@ CREATE INDEX "ledger_entries_owner_id_date_created_at_id_index" ON "ledger_entri
 CREATE INDEX "vanished_listings_owner_id_index" ON "vanished_listings" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "vanished_listings_kept_until_index" ON "vanished_listings" USING btree ("kept_until");--> statement-breakpoint
 CREATE INDEX "vanished_listings_photos" ON "vanished_listings" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "alert_settings_digest_due_at_index" ON "alert_settings" USING btree ("digest_due_at") WHERE digest_due_at is not null;--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id");--> statement-breakpoint
+CREATE INDEX "notices_listing_id_index" ON "notices" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -2,21 +2,29 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../../platform/db/columns';
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  role: text({ enum: ['neighbor', 'moderator'] }).notNull(),
-  displayName: text().notNull(),
-  zip: text().notNull(),
-  /** Snapped to the grid before it is stored. */
-  approxLat: doublePrecision(),
-  approxLng: doublePrecision(),
-  /** Null for a moderator. */
-  marketId: uuid(),
-  suspendedUntil: instant(),
-  createdAt: createdAt(),
-}, (table) => [index().on(table.suspendedUntil).where(sql`suspended_until is not null`)]);
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    role: text({ enum: ['neighbor', 'moderator'] }).notNull(),
+    displayName: text().notNull(),
+    zip: text().notNull(),
+    /** Snapped to the grid before it is stored. */
+    approxLat: doublePrecision(),
+    approxLng: doublePrecision(),
+    /** Null for a moderator. */
+    marketId: uuid(),
+    suspendedUntil: instant(),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index()
+      .on(table.suspendedUntil)
+      .where(sql`suspended_until is not null`),
+  ],
+);
 
 /** A column for the user whose deletion takes the row with it. */
 export const ownedByUser = () =>

@@ -35,7 +35,12 @@ async function tell(work: Work, named: NamedDrop, kind: MarketUpdateKind, { aler
     .where(and(eq(marketEvents.dropId, dropId), eq(marketEvents.kind, kind)))
     .returning();
   if (again) await db.delete(eventReads).where(eq(eventReads.eventId, again.id));
-  const [first] = again ? [] : await db.insert(marketEvents).values({ marketId, dropId, kind, ...times }).returning();
+  const [first] = again
+    ? []
+    : await db
+        .insert(marketEvents)
+        .values({ marketId, dropId, kind, ...times })
+        .returning();
 
   const audience = { marketId, topic: 'drops' } as const;
   if (!first || !alert) return emitToFollowers(work, audience, 'update.changed', {});

@@ -55,7 +55,10 @@ describe('following', () => {
     const repeats = await Promise.all([1, 2, 3].map(() => follow(buyer, seller)));
     expect(repeats[2]).toMatchObject({ following: true, followerCount: 1, followLevel: 'drops' });
     await buyer.call(api.unfollowMarket, at(seller));
-    expect(await buyer.call(api.unfollowMarket, at(seller))).toMatchObject({ following: false, followerCount: 0 });
+    expect(await buyer.call(api.unfollowMarket, at(seller))).toMatchObject({
+      following: false,
+      followerCount: 0,
+    });
     expect((await seller.attempt(api.followMarket, at(seller))).status).toBe(409);
   });
 
@@ -104,7 +107,12 @@ describe('following', () => {
     const { seller, buyer } = await sellerAndFollower();
     await schedule(seller, await seller.post(), 1, 2);
     await suspend(seller);
-    for (const list of [api.listUpdates, api.listFollowedMarkets, api.listFollowedDrops, api.listFollowedListings])
+    for (const list of [
+      api.listUpdates,
+      api.listFollowedMarkets,
+      api.listFollowedDrops,
+      api.listFollowedListings,
+    ])
       expect((await buyer.call(list)).items).toEqual([]);
     expect((await buyer.attempt(api.getMarket, at(seller))).status).toBe(404);
   });
@@ -135,7 +143,8 @@ describe('new listings', () => {
     await town.sweep();
     await seller.call(api.renewListing, { params: { id: listing.id } });
     await edit(seller, listing, { title: 'Better tomatoes', priceCents: 100, quantity: 5 });
-    for (const step of [api.followMarket, api.unfollowMarket, api.followMarket]) await fickle.call(step, at(seller));
+    for (const step of [api.followMarket, api.unfollowMarket, api.followMarket])
+      await fickle.call(step, at(seller));
     expect([await updatesOf(steady), await updatesOf(fickle)]).toEqual([[], []]);
   });
 
@@ -171,7 +180,9 @@ describe('new listings', () => {
     await edit(seller, kale, { status: 'sold_out' });
     const [{ id, listingIds }] = await updatesOf(buyer);
     expect(listingIds).toEqual([beets.id]);
-    expect((await buyer.call(api.listUpdateListings, { params: { id } })).items).toMatchObject([{ title: 'Beets' }]);
+    expect((await buyer.call(api.listUpdateListings, { params: { id } })).items).toMatchObject([
+      { title: 'Beets' },
+    ]);
     expect((await seller.attempt(api.listUpdateListings, { params: { id } })).status).toBe(404);
     await seller.call(api.deleteListing, { params: { id: beets.id } });
     expect([await updatesOf(buyer), (await unreadOf(buyer)).count]).toEqual([[], 0]);
@@ -260,10 +271,14 @@ describe('back in stock', () => {
     await follow(follower, seller);
     expect((await stranger.attempt(api.askForRestockAlert, { params })).status).toBe(409);
     await edit(seller, listing, { status: 'sold_out' });
-    for (const person of [stranger, stranger, follower]) await person.call(api.askForRestockAlert, { params });
+    for (const person of [stranger, stranger, follower])
+      await person.call(api.askForRestockAlert, { params });
     await edit(seller, listing, { quantity: 3 });
     await restock(seller, listing);
-    expect([await kindsOf(stranger), await kindsOf(follower)]).toEqual([['back_in_stock'], ['back_in_stock']]);
+    expect([await kindsOf(stranger), await kindsOf(follower)]).toEqual([
+      ['back_in_stock'],
+      ['back_in_stock'],
+    ]);
     expect(await stranger.call(api.getRestockAlert, { params })).toEqual({ waiting: false });
     await edit(seller, listing, { status: 'sold_out' });
     expect(await updatesOf(stranger)).toEqual([]);
@@ -344,7 +359,12 @@ describe('the Following view', () => {
     } while (cursor);
     expect(listed).toEqual([...unseen.map((id) => [id, true]), ...seen.map((id) => [id, false])]);
     expect((await buyer.call(api.listFollowedMarkets)).items).toMatchObject([
-      { name: 'Cy’s Market', newCount: 22, followLevel: 'muted', nextPickup: { timeZone: 'America/Los_Angeles' } },
+      {
+        name: 'Cy’s Market',
+        newCount: 22,
+        followLevel: 'muted',
+        nextPickup: { timeZone: 'America/Los_Angeles' },
+      },
       { name: 'Ana’s Market', newCount: 0 },
     ]);
   });

@@ -23,7 +23,8 @@ export async function levelOf(work: Work, userId: string, marketId: string) {
 
 /** Counted, never kept, so that no block, suspension or deletion can leave it wrong. */
 export const followerCount = async (work: Work, marketId: string) =>
-  (await work.db.$count(follows, eq(follows.marketId, marketId))) - (await suspendedFollowers(work, marketId)).length;
+  (await work.db.$count(follows, eq(follows.marketId, marketId))) -
+  (await suspendedFollowers(work, marketId)).length;
 
 /** With no level, a new follow hears everything and an old one stays as it is. */
 export async function follow(work: Work, user: Viewer, marketId: string, chosen?: FollowLevel) {
@@ -43,7 +44,10 @@ export async function follow(work: Work, user: Viewer, marketId: string, chosen?
     .values({ userId: user.id, marketId, listingsSince, dropsSince, seenThrough: work.now })
     .onConflictDoUpdate({
       target: [follows.userId, follows.marketId],
-      set: { listingsSince, dropsSince: dropsSince && sql`coalesce(${follows.dropsSince}, excluded.drops_since)` },
+      set: {
+        listingsSince,
+        dropsSince: dropsSince && sql`coalesce(${follows.dropsSince}, excluded.drops_since)`,
+      },
     })
     .returning();
   retune(work, user.id, onlyRow(stored));
@@ -66,6 +70,10 @@ export async function markSeen(
     .update(follows)
     .set({ seenThrough })
     .where(
-      and(eq(follows.userId, userId), marketIds && inArray(follows.marketId, marketIds), lt(follows.seenThrough, seenThrough)),
+      and(
+        eq(follows.userId, userId),
+        marketIds && inArray(follows.marketId, marketIds),
+        lt(follows.seenThrough, seenThrough),
+      ),
     );
 }

@@ -61,7 +61,10 @@ async function announce(work: Work, marketId: string, kind: Kind, chosen: SQL | 
     await db
       .insert(marketEvents)
       .values({ id: running?.id, marketId, kind, firstAt: now, lastAt: now })
-      .onConflictDoUpdate({ target: marketEvents.id, set: { lastAt: sql`greatest(${marketEvents.lastAt}, excluded.last_at)` } })
+      .onConflictDoUpdate({
+        target: marketEvents.id,
+        set: { lastAt: sql`greatest(${marketEvents.lastAt}, excluded.last_at)` },
+      })
       .returning(),
   );
   await db

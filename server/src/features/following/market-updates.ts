@@ -45,7 +45,9 @@ export const marketUpdateSource: UpdateSource = {
     if (reader.suspended) return [];
     const inRange = inQueryRange(query, heardAt, marketEvents.id);
     // Sorted first, so that listings are looked up only for the events that fill the page.
-    const event = eventsFor(work, reader.id, and(inRange, query.unreadOnly ? not(wasRead) : undefined)).as('event');
+    const event = eventsFor(work, reader.id, and(inRange, query.unreadOnly ? not(wasRead) : undefined)).as(
+      'event',
+    );
     const onOffer = sql`(
       select count(*)::int as count,
         (array_agg(${listings.id} order by item.place, item.id))[1:100] as ids,
@@ -78,7 +80,12 @@ export const marketUpdateSource: UpdateSource = {
       .innerJoin(users, eq(users.id, markets.ownerId))
       .leftJoin(drops, eq(drops.id, event.dropId))
       .crossJoinLateral(onOffer)
-      .where(or(sql`items.count > 0`, and(eq(event.kind, 'drop_cancelled'), personVisible(reader.id, users.id, work.now))))
+      .where(
+        or(
+          sql`items.count > 0`,
+          and(eq(event.kind, 'drop_cancelled'), personVisible(reader.id, users.id, work.now)),
+        ),
+      )
       .orderBy(desc(event.heardAt), desc(event.id))
       .limit(query.limit);
 
@@ -91,7 +98,9 @@ export const marketUpdateSource: UpdateSource = {
   },
 
   markRead(work, reader, ids) {
-    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids))).as('event');
+    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids))).as(
+      'event',
+    );
     return work.db.execute(
       sql`insert into ${eventReads} (user_id, event_id) select ${reader.id}, event.id from ${unread} on conflict do nothing`,
     );
@@ -116,7 +125,14 @@ export async function listingsOfUpdate(work: Work, user: Viewer, id: string, cur
     .orderBy(eventListings.addedAt, listings.id)
     .limit(LISTINGS_PAGE_SIZE + 1);
   const { items, nextCursor } = pageFrom(rows, LISTINGS_PAGE_SIZE, (row) => [row.addedAt, row.id]);
-  return { items: await listingsByIds(work, user, items.map((row) => row.id)), nextCursor };
+  return {
+    items: await listingsByIds(
+      work,
+      user,
+      items.map((row) => row.id),
+    ),
+    nextCursor,
+  };
 }
 
 /** A Drop that is still ahead keeps its events, since they record what followers have been told. */

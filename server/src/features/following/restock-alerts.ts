@@ -38,12 +38,19 @@ export const forgetRestockAlerts = ({ db }: Work, userId: string, sellerId: stri
     .where(
       and(
         eq(restockAlerts.userId, userId),
-        inArray(restockAlerts.listingId, db.select({ id: listings.id }).from(listings).where(eq(listings.ownerId, sellerId))),
+        inArray(
+          restockAlerts.listingId,
+          db.select({ id: listings.id }).from(listings).where(eq(listings.ownerId, sellerId)),
+        ),
       ),
     );
 
 /** Gives one update to each who waits for a chosen listing that is on offer. A follower just alerted has had theirs. */
-export async function answerRestockAlerts(work: Work, chosen: SQL, { followersAlerted }: { followersAlerted: boolean }) {
+export async function answerRestockAlerts(
+  work: Work,
+  chosen: SQL,
+  { followersAlerted }: { followersAlerted: boolean },
+) {
   const waiting = await work.db
     .select({
       userId: restockAlerts.userId,

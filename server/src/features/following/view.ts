@@ -45,7 +45,10 @@ export async function followedListings(work: Work, user: Viewer, cursor: string 
   const wanted = LISTINGS_PAGE_SIZE + 1;
 
   const unseen = inSeenPart ? [] : await newestIds(work, user.id, and(isUnseen, pastCursor), wanted);
-  const isSeen = and(sql`${listings.publishedAt} <= ${follows.seenThrough}`, inSeenPart ? pastCursor : undefined);
+  const isSeen = and(
+    sql`${listings.publishedAt} <= ${follows.seenThrough}`,
+    inSeenPart ? pastCursor : undefined,
+  );
   const seen = unseen.length < wanted ? await newestIds(work, user.id, isSeen, wanted - unseen.length) : [];
 
   const shown = await listingsByIds(work, user, [...unseen, ...seen]);

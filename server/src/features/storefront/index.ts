@@ -6,12 +6,15 @@ import { follow, unfollow } from '../following';
 import { editMarket } from '../markets';
 import { refreshInboxes } from '../updates';
 import { followedMarkets, suggestedMarkets } from './market-lists';
-import { marketPage } from './market-page';
+import { marketListings, marketPage } from './market-page';
 
 /** The calls that reply with Markets, which draw on spots, Drops and follows alike. */
 export const storefrontFeature: Feature = {
   routes: [
     route(api.getMarket, (work, { user, params }) => marketPage(work, user, params.id)),
+    route(api.listMarketListings, (work, { user, params, query }) =>
+      marketListings(work, user, params.id, query),
+    ),
     route(api.getOwnMarket, (work, { user }) => marketPage(work, user, user.marketId)),
     route(api.updateOwnMarket, async (work, { user, body }) => {
       await editMarket(work, user.marketId, body);

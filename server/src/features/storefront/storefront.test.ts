@@ -11,7 +11,12 @@ const at = (seller) => ({ params: { id: seller.marketId } });
 const pair = async () => ({ seller: await town.signUp({ name: 'Ana' }), buyer: await town.signUp() });
 const sellOut = (seller, { id }, status = 'sold_out') =>
   seller.call(api.updateListing, { params: { id }, body: { status } });
-const staffDo = (step, { marketId }, ...given) => town.inTransaction((work) => step(work, marketId, ...given));
+const shelfOf = async (viewer, seller, shelf?) =>
+  (await viewer.call(api.listMarketListings, { ...at(seller), query: { shelf } })).items.map(
+    ({ title }) => title,
+  );
+const staffDo = (step, { marketId }, ...given) =>
+  town.inTransaction((work) => step(work, marketId, ...given));
 
 describe('a Market', () => {
   test('is named after its owner until renamed, and again when the name is cleared', async () => {
@@ -31,14 +36,23 @@ describe('a Market', () => {
     expect(page.shareUrl).toBe(`${town.address}/markets/${seller.marketId}`);
   });
 
+  test('lists what is on offer newest first, what is sold out apart, and nothing that waits for review', async () => {
+    const { seller, buyer } = await pair();
+    for (const title of ['Kale', 'Beets', 'Duck eggs']) await seller.post({ title });
+    await sellOut(seller, await seller.post({ title: 'Leeks' }));
+    expect(await shelfOf(buyer, seller)).toEqual(['Beets', 'Kale']);
+    expect(await shelfOf(seller, seller)).toEqual(['Beets', 'Kale']);
+    expect(await shelfOf(buyer, seller, 'sold_out')).toEqual(['Leeks']);
+  });
+
   test('offers nothing while it is paused, and everything again after', async () => {
     const { seller, buyer } = await pair();
     await seller.post();
     await change(seller, { paused: true });
     expect(await buyer.call(api.getMarket, at(seller))).toMatchObject({ paused: true, nextPickup: null });
-    expect(await buyer.browse({ marketId: seller.marketId })).toEqual([]);
+    expect(await shelfOf(buyer, seller)).toEqual([]);
     await change(seller, { paused: false });
-    expect(await buyer.browse({ marketId: seller.marketId })).toHaveLength(1);
+    expect(await shelfOf(buyer, seller)).toHaveLength(1);
   });
 
   test('takes only its owner’s photo as a cover, which others can then fetch', async () => {
@@ -68,16 +82,25 @@ describe('flagged wording', () => {
     await change(seller, { name: 'Maple Farm', story: 'Vegetables' });
     const own = await change(seller, { story: 'We never sell raw milk', deliveryEnabled: true });
     expect(own.review).toMatchObject({ status: 'pending', story: 'We never sell raw milk' });
-    expect(await buyer.call(api.getMarket, at(seller))).toMatchObject({ story: 'Vegetables', deliveryEnabled: true });
+    expect(await buyer.call(api.getMarket, at(seller))).toMatchObject({
+      story: 'Vegetables',
+      deliveryEnabled: true,
+    });
     await staffDo(approveMarketWords, seller);
-    expect(await change(seller, { name: 'Oak Farm' })).toMatchObject({ story: own.review.story, review: null });
+    expect(await change(seller, { name: 'Oak Farm' })).toMatchObject({
+      story: own.review.story,
+      review: null,
+    });
   });
 
   test('once rejected, shows the reason until clean words replace it', async () => {
     const { seller } = await pair();
     await change(seller, { name: 'Raw milk depot' });
     await staffDo(rejectMarketWords, seller, 'Not allowed');
-    expect((await seller.call(api.getOwnMarket)).review).toMatchObject({ status: 'rejected', reason: 'Not allowed' });
+    expect((await seller.call(api.getOwnMarket)).review).toMatchObject({
+      status: 'rejected',
+      reason: 'Not allowed',
+    });
     expect(await change(seller, { name: 'Veg depot' })).toMatchObject({ name: 'Veg depot', review: null });
   });
 
@@ -86,7 +109,10 @@ describe('flagged wording', () => {
     const words = { name: 'Official Store', story: 'Pay first', coverKey: await seller.upload() };
     await change(seller, words);
     await staffDo(removeMarketWords, seller, 'Misleading');
-    expect(await change(seller, words)).toMatchObject({ name: 'Ana’s Market', review: { status: 'pending' } });
+    expect(await change(seller, words)).toMatchObject({
+      name: 'Ana’s Market',
+      review: { status: 'pending' },
+    });
     expect((await buyer.attempt(api.getPhoto, { params: { key: words.coverKey } })).status).toBe(404);
     await staffDo(restoreMarketWords, seller);
     expect(await buyer.call(api.getMarket, at(seller))).toMatchObject(words);
@@ -94,7 +120,11 @@ describe('flagged wording', () => {
 });
 
 describe('a Drop', () => {
-  const saturday = { title: 'Saturday box', startsAt: '2027-10-30T09:00:00-05:00', endsAt: '2027-10-30T11:00:00-05:00' };
+  const saturday = {
+    title: 'Saturday box',
+    startsAt: '2027-10-30T09:00:00-05:00',
+    endsAt: '2027-10-30T11:00:00-05:00',
+  };
   const inOctober = () => (town.setNow('2027-10-25T12:00:00Z'), pair());
 
   test.each([
@@ -114,21 +144,32 @@ describe('a Drop', () => {
     const { id } = await seller.call(api.createDrop, { body });
     expect((await buyer.attempt(api.cancelDrop, { params: { id } })).status).toBe(404);
     await sellOut(seller, kale);
-    expect((await buyer.call(api.listMarketDrops, at(seller))).items).toMatchObject([{ listingIds: [beets.id] }]);
+    expect((await buyer.call(api.listMarketDrops, at(seller))).items).toMatchObject([
+      { listingIds: [beets.id] },
+    ]);
     await sellOut(seller, beets);
     expect((await buyer.call(api.listMarketDrops, at(seller))).items).toEqual([]);
   });
 
   test('repeats on the next free week at the same time on the clocks', async () => {
     const { seller } = await inOctober();
-    const { id } = await seller.call(api.createDrop, { body: { ...saturday, listingIds: [(await seller.post()).id] } });
+    const { id } = await seller.call(api.createDrop, {
+      body: { ...saturday, listingIds: [(await seller.post()).id] },
+    });
     const repeat = async () => (await seller.call(api.repeatDrop, { params: { id } })).startsAt;
-    expect([await repeat(), await repeat()]).toEqual(['2027-11-06T14:00:00.000Z', '2027-11-13T15:00:00.000Z']);
+    expect([await repeat(), await repeat()]).toEqual([
+      '2027-11-06T14:00:00.000Z',
+      '2027-11-13T15:00:00.000Z',
+    ]);
   });
 });
 
 describe('a Basket', () => {
-  const basketOf = (...items) => ({ title: 'Salsa kit', priceCents: 900, listingIds: items.map(({ id }) => id) });
+  const basketOf = (...items) => ({
+    title: 'Salsa kit',
+    priceCents: 900,
+    listingIds: items.map(({ id }) => id),
+  });
 
   test('is sold out while any item is, and for good once one is deleted', async () => {
     const { seller, buyer } = await pair();

@@ -11,11 +11,19 @@ function byMarket<Row extends { marketId: string }>(rows: Row[]) {
 }
 
 /** Adds to each Market its spots, its town and its next pickup. */
-export async function withPickups<Row extends { id: string; paused: boolean }>(work: Work, viewer: Viewer, rows: Row[]) {
+export async function withPickups<Row extends { id: string; paused: boolean }>(
+  work: Work,
+  viewer: Viewer,
+  rows: Row[],
+) {
   const { db, now } = work;
   const ids = rows.map(({ id }) => id);
   const spotsAt = byMarket(
-    await db.select().from(spots).where(inArray(spots.marketId, ids)).orderBy(asc(spots.createdAt), asc(spots.id)),
+    await db
+      .select()
+      .from(spots)
+      .where(inArray(spots.marketId, ids))
+      .orderBy(asc(spots.createdAt), asc(spots.id)),
   );
   const dropsAt = byMarket(
     await db
@@ -26,9 +34,18 @@ export async function withPickups<Row extends { id: string; paused: boolean }>(w
 
   return rows.map((market) => {
     const windows = [
-      ...dropsAt(market.id).map(({ startsAt, endsAt, timeZone, title }) => ({ start: startsAt, end: endsAt, timeZone, label: title })),
+      ...dropsAt(market.id).map(({ startsAt, endsAt, timeZone, title }) => ({
+        start: startsAt,
+        end: endsAt,
+        timeZone,
+        label: title,
+      })),
       ...spotsAt(market.id).flatMap((spot) =>
-        nextPickupWindows(spot, now, 1).map((window) => ({ ...window, timeZone: spot.timeZone, label: spot.label })),
+        nextPickupWindows(spot, now, 1).map((window) => ({
+          ...window,
+          timeZone: spot.timeZone,
+          label: spot.label,
+        })),
       ),
     ];
     const [soonest = null] = windows.sort((a, b) => a.start.getTime() - b.start.getTime());

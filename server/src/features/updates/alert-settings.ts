@@ -43,7 +43,8 @@ export async function chooseAlerts(work: Work, userId: string, choices: Choices)
   const mails = row.alertsOn && (row.emailUpdates || row.emailMessages);
   if (!mails) await store(work, userId, { digestDueAt: null });
   else if (!row.digestDueAt) await store(work, userId, { digestDueAt: work.now, mailedThrough: work.now });
-  else if (choices.emailPace === 'hourly') await store(work, userId, { digestDueAt: addHours(row.mailedThrough, 1) });
+  else if (choices.emailPace === 'hourly')
+    await store(work, userId, { digestDueAt: addHours(row.mailedThrough, 1) });
   refreshInboxes(work, [userId]);
   return settingsOf(work, userId);
 }
@@ -81,9 +82,13 @@ async function changeByLink(work: Work, link: ReturnType<typeof and>, changes: P
 }
 
 export const confirmEmail = (work: Work, token: string) =>
-  changeByLink(work, and(eq(alertSettings.confirmTokenHash, sha256(token)), gt(alertSettings.confirmBy, work.now)), {
-    emailConfirmed: true,
-  });
+  changeByLink(
+    work,
+    and(eq(alertSettings.confirmTokenHash, sha256(token)), gt(alertSettings.confirmBy, work.now)),
+    {
+      emailConfirmed: true,
+    },
+  );
 
 export const unsubscribe = (work: Work, token: string) =>
   changeByLink(work, eq(alertSettings.unsubscribeToken, token), {

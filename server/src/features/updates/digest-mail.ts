@@ -13,13 +13,19 @@ interface Digest {
 }
 
 /** Users' words go only in the plain-text body, never in a header. */
-export function digestMail(base: string, { to, updates, conversations, unsubscribeToken: token }: Digest): Mail {
+export function digestMail(
+  base: string,
+  { to, updates, conversations, unsubscribeToken: token }: Digest,
+): Mail {
   const section = (heading: string, lines: DigestLine[], rest: string) => {
-    const shown = lines.length > MOST_LINES ? [...lines.slice(0, MOST_LINES), { text: 'And more', link: rest }] : lines;
+    const shown =
+      lines.length > MOST_LINES ? [...lines.slice(0, MOST_LINES), { text: 'And more', link: rest }] : lines;
     return shown.length > 0 ? [heading, ...shown.map(({ text, link }) => `${text}\n${base}${link}`)] : [];
   };
   const counted = (lines: DigestLine[], thing: string) =>
-    lines.length > MOST_LINES ? `Over ${MOST_LINES} ${thing}s` : lines.length > 0 && pluralize(thing, lines.length, true);
+    lines.length > MOST_LINES
+      ? `Over ${MOST_LINES} ${thing}s`
+      : lines.length > 0 && pluralize(thing, lines.length, true);
 
   return {
     to,

@@ -9,7 +9,12 @@ let refusing = false;
 let town;
 
 const unquoted = (mail) =>
-  decodeURIComponent(mail.replace(/=\r\n/g, '').replaceAll('%', '%25').replace(/=([0-9A-F]{2})/g, '%$1'));
+  decodeURIComponent(
+    mail
+      .replace(/=\r\n/g, '')
+      .replaceAll('%', '%25')
+      .replace(/=([0-9A-F]{2})/g, '%$1'),
+  );
 
 const smtp = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
@@ -95,7 +100,7 @@ test('unread messages are mailed to those who chose that', async () => {
   const { id } = await seller.post({ type: 'free' });
   const claim = await buyer.call(api.createClaim, { params: { id }, body: { message: 'May I?' } });
   const { threadId } = await seller.call(api.approveClaim, { params: { id: claim.id } });
-  await seller.call(api.sendMessage, { params: { id: threadId }, body: { text: 'Come at five' } });
+  await seller.call(api.postMessage, { params: { id: threadId }, body: { text: 'Come at five' } });
   const [mail] = await mailAfter(buyer, { minutes: 20 });
   expect(mail.text).toContain(`/messages/${threadId}`);
   expect(mail.text).not.toContain('UPDATES');

@@ -56,7 +56,9 @@ async function mailDigest(work: Work, mailer: Mailer, userId: string) {
 
   const hasNews = updates.length + conversations.length > 0;
   if (hasNews)
-    await mailer.send(digestMail(work.settings.PUBLIC_URL, { ...choices, to: user.email, updates, conversations }));
+    await mailer.send(
+      digestMail(work.settings.PUBLIC_URL, { ...choices, to: user.email, updates, conversations }),
+    );
   await work.db
     .update(alertSettings)
     .set({
@@ -75,7 +77,9 @@ export const mailDigests: Sweep = {
     if (!mailer) return;
     for (let due = await claimDue(work); due.length > 0; due = await claimDue(work)) {
       for (const { userId } of due) {
-        await mailDigest(work, mailer, userId).catch((err: unknown) => log.warn({ err }, 'A digest was not sent'));
+        await mailDigest(work, mailer, userId).catch((err: unknown) =>
+          log.warn({ err }, 'A digest was not sent'),
+        );
         // The embedded database answers without yielding, so let requests in.
         await new Promise(setImmediate);
       }

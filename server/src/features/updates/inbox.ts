@@ -11,12 +11,16 @@ const newestFirst = (a: InboxEntry, b: InboxEntry) =>
 
 export async function readInbox(work: Work, reader: Reader, query: InboxQuery) {
   const entries: InboxEntry[] = [];
-  for (const source of await updateSources.raise(work)) entries.push(...(await source.list(work, reader, query)));
+  for (const source of await updateSources.raise(work))
+    entries.push(...(await source.list(work, reader, query)));
   return entries.sort(newestFirst).slice(0, query.limit);
 }
 
 export async function inboxPage(work: Work, reader: Reader, cursor: string | undefined) {
-  const entries = await readInbox(work, reader, { limit: PAGE_SIZE + 1, olderThan: readCursor(cursor, TimeAndId) });
+  const entries = await readInbox(work, reader, {
+    limit: PAGE_SIZE + 1,
+    olderThan: readCursor(cursor, TimeAndId),
+  });
   return pageFrom(entries, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
 }
 
@@ -26,7 +30,8 @@ export async function unreadUpdates(work: Work, reader: Reader) {
 }
 
 /** Has these users' open apps read their inbox again, with no alert. */
-export const refreshInboxes = (work: Work, userIds: string[]) => emitToUsers(work, userIds, 'update.changed', {});
+export const refreshInboxes = (work: Work, userIds: string[]) =>
+  emitToUsers(work, userIds, 'update.changed', {});
 
 export async function markRead(work: Work, reader: Reader, ids?: string[]) {
   for (const source of await updateSources.raise(work)) await source.markRead(work, reader, ids);

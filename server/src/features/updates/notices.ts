@@ -19,7 +19,10 @@ export type Notice = Pick<
 /** Puts an update in one person's inbox, and alerts their open apps. Across a block it does nothing. */
 export async function sendNotice(work: Work, notice: Notice) {
   const { userId, aboutUserId, kind, title, body, link } = notice;
-  if (aboutUserId && !(await work.db.$count(users, and(eq(users.id, aboutUserId), notBlocked(userId, users.id)))))
+  if (
+    aboutUserId &&
+    !(await work.db.$count(users, and(eq(users.id, aboutUserId), notBlocked(userId, users.id))))
+  )
     return;
   const { id } = onlyRow(
     await work.db

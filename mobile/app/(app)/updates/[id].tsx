@@ -1,0 +1,1 @@
+export { UpdateListingsPage as default } from '@/features/updates';

@@ -1,0 +1,3 @@
+import { api } from '@market/contract';
+
+export const INBOX_READS = [api.listUpdates, api.getUnreadUpdates];

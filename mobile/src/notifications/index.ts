@@ -1,0 +1,2 @@
+export { pushService } from './local-push-service';
+export type { PushAlert, PushService } from './push-service';
