@@ -65,6 +65,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(async () => 'id'),
+  dismissAllNotificationsAsync: jest.fn(async () => undefined),
   addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
