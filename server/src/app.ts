@@ -13,7 +13,7 @@ import { createSocketServer } from './platform/realtime/socket-server';
 import type { StandIn } from './platform/resources';
 import { localAddress, OperatorError, type Settings } from './platform/settings';
 import { openDatabase, openFileStore } from './platform/stores';
-import { scheduleSweeps } from './platform/sweeps';
+import { EVERY_MINUTE, scheduleSweeps } from './platform/sweeps';
 import { beginWork, type Services } from './platform/work';
 
 export type App = Awaited<ReturnType<typeof buildApp>>;
@@ -38,6 +38,7 @@ export async function buildApp(
     resources: new Map(standIns.map(([resource, value]) => [resource, { value, close: () => undefined }])),
   };
   const sweeps = [forgetOldRequests, ...features.flatMap((feature) => feature.sweeps ?? [])];
+  if (database.upkeep) sweeps.push({ name: 'database upkeep', schedule: EVERY_MINUTE, run: database.upkeep });
   let stopSweeps: (() => Promise<void>) | undefined;
 
   await serveMetrics(http, services);

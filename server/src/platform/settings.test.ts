@@ -17,4 +17,6 @@ test.each([
   [{ RATE_LIMIT_FACTOR: '0' }, 'RATE_LIMIT_FACTOR must be above zero'],
   [{ AI_MODEL: 'small' }, 'AI_BASE_URL and AI_MODEL must be set together'],
   [{ SMTP_URL: 'smtp://127.0.0.1' }, 'MAIL_FROM must be set'],
-])('%j is refused by name', (environment, message) => expect(() => readSettings(environment)).toThrow(message));
+])('%j is refused by name', (environment, message) =>
+  expect(() => readSettings(environment)).toThrow(message),
+);

@@ -15,8 +15,7 @@ export const SWEEP_BATCH = 100;
 
 /** Repeats a transaction, which returns how many rows it took, until it takes less than a full batch. */
 export const inBatches = (step: (work: Work) => Promise<number>) => async (work: Work) => {
-  // The embedded database answers without yielding, so let requests in between batches.
-  while ((await transact(work, step)) >= SWEEP_BATCH) await new Promise(setImmediate);
+  while ((await transact(work, step)) >= SWEEP_BATCH);
 };
 
 /** Returns a function that stops them and waits for those under way. */

@@ -8,13 +8,22 @@ import { sessions, users } from './tables';
 let town, mail;
 beforeAll(async () => {
   mail = await startMailServer();
-  town = await startTestApp({ environment: { ...mail.settings, RATE_LIMIT_FACTOR: '1', PUBLIC_URL: 'https://market.example.org/' } });
+  town = await startTestApp({
+    environment: { ...mail.settings, RATE_LIMIT_FACTOR: '1', PUBLIC_URL: 'https://market.example.org/' },
+  });
 });
 afterAll(() => Promise.all([town.close(), mail.close()]));
 
-const form = { email: 'a@example.org', password: PASSWORD, displayName: 'A', zip: '02108', acceptTerms: true };
+const form = {
+  email: 'a@example.org',
+  password: PASSWORD,
+  displayName: 'A',
+  zip: '02108',
+  acceptTerms: true,
+};
 const signUp = (changes) => town.stranger.attempt(api.signUp, { body: { ...form, ...changes } });
-const signIn = (email, password = PASSWORD) => town.stranger.attempt(api.signIn, { body: { email, password } });
+const signIn = (email, password = PASSWORD) =>
+  town.stranger.attempt(api.signIn, { body: { email, password } });
 const statusOf = async (client) => (await client.attempt(api.getMe)).status;
 
 test('an email ignores case and spaces, and a ZIP may be typed loosely', async () => {
@@ -45,7 +54,10 @@ test.each(['00901', '96910', '99723', '96813'])('%s is in the US', async (zip) =
 test('a location is stored only snapped, and can be taken back', async () => {
   const neighbor = await town.signUp({ located: false });
   const locate = (location) => neighbor.call(api.updateMe, { body: { location } });
-  expect(await locate({ lat: 43.07412, lng: -89.38671 })).toMatchObject({ approxLat: 43.07, approxLng: -89.39 });
+  expect(await locate({ lat: 43.07412, lng: -89.38671 })).toMatchObject({
+    approxLat: 43.07,
+    approxLng: -89.39,
+  });
   expect(await neighbor.call(api.updateMe, { body: {} })).toMatchObject({ approxLat: 43.07 });
   expect(await locate(null)).toMatchObject({ approxLat: null, approxLng: null });
 });
@@ -70,20 +82,25 @@ test('signing out ends that session and its socket, and no other', async () => {
 test('changing the password needs the old one, and ends the other sessions', async () => {
   const phone = await town.signUp();
   const laptop = clientOf(town.address, (await signIn(phone.email)).body.token);
-  const change = (currentPassword) => phone.attempt(api.changePassword, { body: { currentPassword, password: 'a new password' } });
+  const change = (currentPassword) =>
+    phone.attempt(api.changePassword, { body: { currentPassword, password: 'a new password' } });
   expect((await change('a wrong guess')).status).toBe(422);
   expect((await change(PASSWORD)).status).toBe(204);
   expect([await statusOf(phone), await statusOf(laptop)]).toEqual([200, 401]);
-  expect([(await signIn(phone.email)).status, (await signIn(phone.email, 'a new password')).status]).toEqual([401, 200]);
+  expect([(await signIn(phone.email)).status, (await signIn(phone.email, 'a new password')).status]).toEqual([
+    401, 200,
+  ]);
 });
 
 test('a reset link comes by mail, under PUBLIC_URL, and works once', async () => {
   const neighbor = await town.signUp();
-  for (const email of ['nobody@example.org', neighbor.email]) await town.stranger.call(api.requestPasswordReset, { body: { email } });
+  for (const email of ['nobody@example.org', neighbor.email])
+    await town.stranger.call(api.requestPasswordReset, { body: { email } });
   await expect.poll(() => mail.received.map(({ to }) => to)).toEqual([neighbor.email]);
 
   const [, token] = /https:\/\/market\.example\.org\/reset-password\?token=(\S+)/.exec(mail.received[0].text);
-  const reset = async () => (await town.stranger.attempt(api.resetPassword, { body: { token, password: 'a new password' } })).status;
+  const reset = async () =>
+    (await town.stranger.attempt(api.resetPassword, { body: { token, password: 'a new password' } })).status;
   expect([await reset(), await reset(), await statusOf(neighbor)]).toEqual([200, 422, 401]);
 });
 

@@ -8,6 +8,8 @@ export interface Database {
   db: Db;
   /** Present on a PostgreSQL server, which other processes may share. */
   pool?: Pool;
+  /** Present on the embedded database, which needs it run every minute. */
+  upkeep?(): Promise<void>;
   close(): Promise<void>;
 }
 
