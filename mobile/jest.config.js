@@ -7,7 +7,7 @@ const project = (platform) => {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/native-mocks.tsx'],
     moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/no-styles.ts', '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(nativewind|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(nativewind|uuid|@shopify/flash-list|'),
     ),
   };
 };

@@ -33,3 +33,5 @@ export default function SignedInLayout() {
     </SignedInOnly>
   );
 }
+
+export { CrashView as ErrorBoundary } from '@/ui';

@@ -103,3 +103,17 @@ export function QueryView<Data>({ query, skeleton, empty, children }: QueryProps
   if (empty !== undefined && (query.data as { items?: unknown[] } | null)?.items?.length === 0) return empty;
   return children(query.data);
 }
+
+/** Stands in for a screen that threw while drawing. */
+export function CrashView({ retry }: { retry: () => unknown }) {
+  return (
+    <View role="main" className="flex-1 bg-page">
+      <EmptyView
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        message="This screen could not be shown."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    </View>
+  );
+}

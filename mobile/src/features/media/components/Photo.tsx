@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { bearerHeaders, useBearer } from '@/api';
 import { API_URL } from '@/config';
+import type { PhotoSize } from '../photo-size';
 
 interface Props {
   /** A media key, or a file on the device. */
@@ -16,6 +17,7 @@ interface Props {
   fit?: 'cover' | 'contain';
   /** An API path to fetch in place of `/media/:key`. */
   path?: string;
+  onSize?: (size: PhotoSize) => void;
   className?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,6 +29,7 @@ export function Photo({
   placeholder,
   fit = 'cover',
   path,
+  onSize,
   className = '',
   style,
 }: Props) {
@@ -48,6 +51,7 @@ export function Photo({
         placeholder={blur}
         placeholderContentFit="cover"
         contentFit={fit}
+        onLoad={onSize && (({ source: { width, height } }) => onSize({ width, height }))}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
       />

@@ -46,6 +46,9 @@ export default function LeafletMap({
 
   const attach = useCallback((element: HTMLDivElement) => {
     const created = L.map(element, {
+      // Leaflet draws no marker until it has a view. The frame replaces this one at once.
+      center: [0, 0],
+      zoom: 10,
       preferCanvas: true,
       minZoom: 3,
       maxZoom: 20,
