@@ -58,8 +58,8 @@ function hasRaisedPair(line: Box, marks: Box[]) {
   return raised.reduce((sum, mark) => sum + widthOf(mark), 0) > 0.6 * height;
 }
 
-/** Finds each run of writing, whatever its color, size or column. */
-export function findLines(pixels: Pixels, pictures: Box[]): LineShape[] {
+/** Finds the letters, or runs of touching letters, whatever their color or size. */
+export function findMarks(pixels: Pixels, pictures: Box[]): Box[] {
   const marks: Box[] = [];
   eachPatch(edgesOutside(pixels, pictures), pixels.width, (box, cells) => {
     const sized = heightOf(box) >= LETTER_HEIGHT.least && heightOf(box) <= LETTER_HEIGHT.most;
@@ -68,8 +68,13 @@ export function findLines(pixels: Pixels, pictures: Box[]): LineShape[] {
 
   // Dots and dashes are read with the letters around them. Alone, they would chain a title to a far price.
   const leastHeight = 0.45 * medianOf(marks.filter((mark) => heightOf(mark) !== widthOf(mark)).map(heightOf));
+  return marks.filter((mark) => heightOf(mark) > leastHeight);
+}
+
+/** Joins marks into runs of writing, each within its own column. */
+export function linesOf(marks: Box[]): LineShape[] {
   const lines: { box: Box; marks: Box[] }[] = [];
-  for (const mark of marks.filter((box) => heightOf(box) > leastHeight).sort((a, b) => a.left - b.left)) {
+  for (const mark of marks.toSorted((a, b) => a.left - b.left)) {
     const line = lines.find(({ box }) => continues(box, mark));
     if (line) {
       line.box = around(line.box, mark);

@@ -45,6 +45,7 @@ const textOf = (line: TextLine) => {
 export function phrasesOf(lines: TextLine[]): Phrase[] {
   const texts = lines.map(textOf);
   const showsCents = texts.some((text) => /\$\d+\.00/.test(text));
+  const showsSigns = texts.filter((text) => text.includes('$')).length > 1;
 
   return lines.map((line) => {
     const text = textOf(line);
@@ -52,12 +53,14 @@ export function phrasesOf(lines: TextLine[]): Phrase[] {
     const blurred = line.figureConfidence < SURE_OF_FIGURES;
     // Where other prices end in ".00", "$450" is likelier $4.50 with its point missed.
     const lostItsPoint = showsCents && /\$\d{3,}(?![\d.,])/.test(text);
+    // Likewise "918.25" among dollar signs is likelier $18.25.
+    const lostItsSign = showsSigns && !text.includes('$') && /\b[3589]\d+[./]/.test(text);
     const unit = unitAlone(text);
     return {
       ...line,
       unit,
       title: unit || (!price && text.includes('$')) ? null : titleIn(price?.rest ?? text, line),
-      price: price && (blurred || lostItsPoint) ? { ...price, cents: null } : price,
+      price: price && (blurred || lostItsPoint || lostItsSign) ? { ...price, cents: null } : price,
     };
   });
 }

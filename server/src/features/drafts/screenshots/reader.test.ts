@@ -29,6 +29,15 @@ test('a shop gives each product its title, current price and own picture; a blan
   expect(await reader.read(await sharp(SHOP).linear(0, 200).toBuffer())).toEqual([]);
 });
 
+test('a tilted photo of a list keeps each price with its own title', async () => {
+  const tilted = await sharp(SHOP).extract({ left: 0, top: 385, width: 660, height: 175 }).toBuffer();
+  const products = await open().read(await sharp(tilted).rotate(6, { background: '#181818' }).toBuffer());
+  expect(products).toMatchObject([
+    { title: 'Heirloom Tomatoes', priceCents: 450, box: null },
+    { title: 'Peach Jam', priceCents: 700, box: null },
+  ]);
+});
+
 test('a reading that overruns is stopped, and one past the queue is refused', async () => {
   const reader = open({ waiting: 1, timeoutMs: 1 });
   const outcomes = await Promise.allSettled([SHOP, SHOP, SHOP].map(reader.read));

@@ -1,12 +1,13 @@
 import type { CropBox } from '@market/contract';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { type Box, heightOf, widthOf } from './boxes';
-import { findLines } from './lines';
+import { findMarks, linesOf } from './lines';
 import { readLines, startOcr } from './ocr';
 import { phrasesOf } from './phrases';
 import { findPictures } from './pictures';
 import type { Pixels } from './pixels';
 import { findProducts } from './products';
+import { tiltOf } from './tilt';
 
 export interface Product {
   title: string;
@@ -18,24 +19,38 @@ export interface Product {
 }
 
 const LONGEST_EDGE = 3000;
+/** Narrower than this, letters are too small to tell apart. */
+const SMALL_SCREEN = 700;
 const MOST_PRODUCTS = 100;
 const LONGEST_TITLE = 80;
 
 const ocr = await startOcr();
 
+async function pixelsOf(image: Sharp): Promise<Pixels> {
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
 async function productsOn(pixels: Pixels, pictures: Box[]) {
-  return findProducts(phrasesOf(await readLines(ocr, pixels, findLines(pixels, pictures))), pictures);
+  const read = async (page: Pixels, marks: Box[]) => phrasesOf(await readLines(ocr, page, linesOf(marks)));
+  const marks = findMarks(pixels, pictures);
+  const tilt = tiltOf(marks);
+  if (tilt === 0) return findProducts(await read(pixels, marks), pictures);
+
+  // Tilted writing is a photo of a printed list, which has no product pictures to crop.
+  const { data, width, height } = pixels;
+  const level = await pixelsOf(sharp(data, { raw: { width, height, channels: 3 } }).rotate(-tilt));
+  return findProducts(await read(level, findMarks(level, [])), []);
 }
 
 export default async function readProducts(image: Uint8Array): Promise<Product[]> {
-  const { data, info } = await sharp(image)
-    .resize(LONGEST_EDGE, LONGEST_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
-  const pixels = { data, width, height };
+  const stored = await sharp(image).metadata();
+  const enlargement = Math.min(stored.width, stored.height) < SMALL_SCREEN ? 2 : 1;
+  const edge = Math.min(LONGEST_EDGE, enlargement * Math.max(stored.width, stored.height));
+  const pixels = await pixelsOf(
+    sharp(image).resize(edge, edge, { fit: 'inside' }).flatten({ background: 'white' }).toColourspace('srgb'),
+  );
+  const { width, height } = pixels;
 
   const pictures = findPictures(pixels);
   let products = await productsOn(pixels, pictures);
