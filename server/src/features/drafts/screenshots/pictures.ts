@@ -39,7 +39,7 @@ function isWriting(pixels: Pixels, box: Box) {
   const lightest = Math.max(...tones.map(({ tone }) => tone));
   const margin = (lightest - darkest) / 4;
   const between = tones.filter(({ tone }) => tone > darkest + margin && tone < lightest - margin);
-  return between.reduce((sum, { share }) => sum + share, 0) < 0.2;
+  return between.reduce((sum, { share }) => sum + share, 0) < 0.33;
 }
 
 /** JPEG bleeds color across a narrow gutter, which joins the photos on either side. Its brightness survives. */

@@ -26,5 +26,7 @@ export function tiltOf(marks: Box[]): number {
     const score = alignment(marks, degrees, rowHeight);
     if (score > best.score) best = { degrees, score };
   }
-  return best.degrees;
+  const span = Math.max(...marks.map(({ right }) => right)) - Math.min(...marks.map(({ left }) => left));
+  const drift = span * Math.abs(Math.tan(toRadians(best.degrees)));
+  return drift > 2 * rowHeight ? best.degrees : 0;
 }
