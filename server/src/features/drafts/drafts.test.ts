@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { api, DRAFT_REFUSALS, UNREADABLE_PHOTO } from '@market/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -212,6 +214,35 @@ describe('a draft', () => {
   });
 });
 
+describe('a shop screenshot', () => {
+  test('becomes a draft for each product, in place of the card that was switched', async () => {
+    const seller = await newSeller();
+    const photoKey = await seller.upload(
+      await readFile(join(import.meta.dirname, '../../../test/shop-screenshot.png')),
+    );
+    const card = await seller.write({ photoKey });
+    const { drafts, unreadable } = await seller.call(api.readPriceList, {
+      body: { photoKey, replacesDraftId: card.id },
+    });
+    expect(unreadable).toBe(false);
+    expect(drafts).toMatchObject([
+      { title: 'Heirloom Tomatoes', suggestedPriceCents: 450, unit: 'lb', categoryId: 'vegetables' },
+      { title: 'Peach Jam', suggestedPriceCents: 700, unit: 'jar', regulated: true },
+    ]);
+    expect(drafts.flatMap(({ photos }) => photos)).not.toContain(photoKey);
+    expect(await seller.openIds()).not.toContain(card.id);
+  });
+
+  test('with no legible writing says so', async () => {
+    const seller = await newSeller();
+    const body = { photoKey: await seller.upload(await photoOf('screenshot')) };
+    expect((await seller.attempt(api.draftFromPhoto, { body })).body.error.code).toBe(
+      DRAFT_REFUSALS.priceList,
+    );
+    expect(await seller.call(api.readPriceList, { body })).toEqual({ drafts: [], unreadable: true });
+  });
+});
+
 describe('the price', () => {
   const at = { zip: '97201', lat: 45.5, lng: -122.69 };
   const okra = (priceCents, fields?) => ({ title: 'Okra', priceCents, unit: 'lb', ...fields });
@@ -259,6 +290,17 @@ describe("a seller's memory", () => {
       title: 'Zucchini',
       confidence: 'unsure',
       remembered: null,
+    });
+  });
+
+  test('also knows the photo of a listing from the Post form', async () => {
+    const seller = await newSeller();
+    const photos = [await seller.upload(await photoOf('tomatoes'))];
+    const listing = await seller.post({ title: 'Ugly but tasty tomatoes', priceCents: 150, photos });
+    expect(await seller.draft()).toMatchObject({
+      title: listing.title,
+      suggestedPriceCents: 150,
+      remembered: { listingId: listing.id },
     });
   });
 

@@ -2,11 +2,13 @@ import { DRAFT_LIMITS, DRAFT_REFUSALS, UNREADABLE_PHOTO } from '@market/contract
 import { subHours } from 'date-fns';
 import { and, desc, gt } from 'drizzle-orm';
 import { Refused } from '../../platform/http/refusals';
+import { defineResource } from '../../platform/resources';
 import type { Viewer, Work } from '../../platform/work';
 import { readStoredFile, requireOwnPhotos } from '../media';
 import { goods } from './goods';
+import { createLanguageModel } from './language-model';
 import { muchLike, type Seen } from './likeness';
-import { recallListing } from './memory';
+import { learnFromFormPost, recallListing } from './memory';
 import { ownPrice } from './price-rules';
 import { recognizer, type GoodsSighting } from './recognition/recognizer';
 import { insertDraft, isOpenDraftOf } from './store';
@@ -14,6 +16,13 @@ import { drafts, type NewDraft } from './tables';
 import { withPrice, wordsForItem } from './wording';
 
 const BATCH_HOURS = 6;
+
+const languageModel = defineResource(
+  ({ settings: { AI_BASE_URL: baseUrl, AI_MODEL: model, AI_API_KEY: apiKey }, log }) => {
+    const onFallback = (cause: string) => log.warn({ cause }, 'A draft kept its built-in wording');
+    return baseUrl && model ? createLanguageModel({ baseUrl, model, apiKey, onFallback }) : undefined;
+  },
+);
 
 export async function lookAtPhoto(work: Work, seller: Viewer, photoKey: string) {
   await requireOwnPhotos(work, seller.id, [photoKey], 'photoKey');
@@ -36,16 +45,13 @@ export async function proposeFromSighting(
   work: Work,
   seller: Viewer,
   photoKey: string,
-  _photo: Buffer,
+  photo: Buffer,
   sighting: GoodsSighting,
 ): Promise<NewDraft> {
   const { item, alternatives, look, mixedHarvest } = sighting;
   const seen = { look, seenAs: item.id };
-  const words = (await fromMemory(work, seller, seen, sighting)) ?? {
-    ...(await withPrice(work, seller, wordsForItem(item))),
-    sure: sighting.sure,
-  };
-  const { sure, ...fields } = words;
+  const { sure, ...fields } =
+    (await fromMemory(work, seller, seen, sighting)) ?? (await fromModels(work, seller, photo, sighting));
   return {
     ...fields,
     ...seen,
@@ -55,14 +61,15 @@ export async function proposeFromSighting(
     photos: [photoKey],
     confidence: sure ? 'sure' : 'unsure',
     alternativeIds: [item, ...alternatives]
-      .filter(({ title }) => title !== words.title)
-      .slice(0, DRAFT_LIMITS.alternatives)
-      .map(({ id }) => id),
+      .map(({ id }) => id)
+      .filter((id) => id !== fields.itemId)
+      .slice(0, DRAFT_LIMITS.alternatives),
     mixedHarvest,
   };
 }
 
 async function fromMemory(work: Work, seller: Viewer, seen: Seen, sighting: GoodsSighting) {
+  await learnFromFormPost(work, seller.id, sighting.item);
   const earlier = await recallListing(work, seller.id, seen);
   if (!earlier) return undefined;
   const { title, variety, description, categoryId, priceCents, unit } = earlier;
@@ -78,6 +85,14 @@ async function fromMemory(work: Work, seller: Viewer, seen: Seen, sighting: Good
     rememberedListingId: earlier.id,
     sure: earlier.sameScene || (sighting.sure && words.itemId === sighting.item.id),
   };
+}
+
+async function fromModels(work: Work, seller: Viewer, photo: Buffer, { item, sure }: GoodsSighting) {
+  const { itemId, ...builtIn } = wordsForItem(item);
+  const wording = (await languageModel.of(work)?.reword(photo, { ...builtIn, sure })) ?? builtIn;
+  const named =
+    wording.title === builtIn.title ? itemId : (goods.of(work).namedIn(wording.title)?.id ?? null);
+  return { ...(await withPrice(work, seller, { ...wording, itemId: named })), sure };
 }
 
 export async function saveProposal(work: Work, proposal: NewDraft) {

@@ -15,6 +15,7 @@ export const draftingStatus = (services: Services) => recognizer.of(services).st
 
 export type { CatalogueItem } from './catalogue';
 export { familyOf, goods } from './goods';
+export { readPictures, savePictures } from './from-pictures';
 export type { Price } from './price-rules';
 export { nearbyPrice, priceAdvice } from './prices';
 export { fetchDraftingModels } from './recognition/model-keeper';

@@ -1,12 +1,37 @@
 import { plainWords, titleWithVariety } from '@market/contract';
 import { and, desc, eq, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
 import type { Work } from '../../platform/work';
-import { listings } from '../listings';
+import { listingMentions, listings } from '../listings';
+import { readStoredFile } from '../media';
+import type { CatalogueItem } from './catalogue';
+import { goods } from './goods';
 import { muchLike, type Seen } from './likeness';
+import { recognizer } from './recognition/recognizer';
 import { sellerMemories } from './tables';
 
 const PHOTOS_COMPARED = 200;
 const PRICES_RECALLED = 500;
+const LATEST_LISTINGS = 50;
+
+export const mentions = (item: CatalogueItem) => listingMentions([item.title, ...item.otherNames]);
+
+/** The seller's listings whose title names the item, however they were posted, latest first. */
+export async function ownListingsOf(work: Work, sellerId: string, item: CatalogueItem) {
+  const { id, title, priceCents, unit, photos, createdAt } = listings;
+  const rows = await work.db
+    .select({ id, title, priceCents, unit, photos, createdAt })
+    .from(listings)
+    .where(
+      and(
+        eq(listings.ownerId, sellerId),
+        notInArray(listings.status, ['rejected', 'removed']),
+        mentions(item),
+      ),
+    )
+    .orderBy(desc(createdAt))
+    .limit(LATEST_LISTINGS);
+  return rows.filter((row) => goods.of(work).namedIn(row.title)?.id === item.id);
+}
 
 /** What the seller published as these items, latest first. While a listing lasts, its present price counts. */
 export async function pricesPublished(work: Work, sellerId: string, itemIds: string[]) {
@@ -37,6 +62,25 @@ export function varietiesIn(published: PublishedPrice[]) {
     if (name && !latest.has(varietyKey(name))) latest.set(varietyKey(name), { name, priceCents, unit });
   }
   return [...latest.values()];
+}
+
+/** A listing from the Post form was never looked at. Her latest of this item is, once, when it may matter. */
+export async function learnFromFormPost(work: Work, ownerId: string, item: CatalogueItem) {
+  const latest = (await ownListingsOf(work, ownerId, item)).find(({ photos }) => photos.length > 0);
+  if (!latest?.photos[0] || (await work.db.$count(sellerMemories, eq(sellerMemories.listingId, latest.id))))
+    return;
+  const { id: listingId, title, priceCents, unit, createdAt } = latest;
+  try {
+    const sighting = await recognizer
+      .of(work)
+      .recognize(ownerId, await readStoredFile(work, latest.photos[0], 'feed'));
+    const seen = sighting.kind === 'goods' && { look: sighting.look, seenAs: sighting.item.id };
+    await work.db
+      .insert(sellerMemories)
+      .values({ ownerId, listingId, itemId: item.id, title, priceCents, unit, createdAt, ...seen });
+  } catch (err) {
+    work.log.warn({ err }, 'An earlier photo was not compared');
+  }
 }
 
 /** The seller's own listing whose photo is most like this one, with its words as they stand now. */

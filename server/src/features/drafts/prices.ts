@@ -1,35 +1,14 @@
-import { and, desc, eq, ne, notInArray } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Viewer, Work } from '../../platform/work';
 import { originOf } from '../accounts';
-import { chordFrom, listingMentions, listingOnOffer, listings, listingWithin } from '../listings';
+import { chordFrom, listingOnOffer, listings, listingWithin } from '../listings';
 import type { CatalogueItem } from './catalogue';
 import { goods } from './goods';
-import { pricesPublished } from './memory';
+import { mentions, ownListingsOf, pricesPublished } from './memory';
 import { guidePrice, neighborsPrice, ownPrice, type Ask, type Price } from './price-rules';
 
 const NEARBY_MILES = 25;
 const NEAREST_LISTINGS = 500;
-const LATEST_LISTINGS = 50;
-
-const mentions = (item: CatalogueItem) => listingMentions([item.title, ...item.otherNames]);
-
-/** The seller's listings whose title names the item, however they were posted, latest first. */
-export async function ownListingsOf(work: Work, sellerId: string, item: CatalogueItem) {
-  const { id, title, priceCents, unit, photos, createdAt } = listings;
-  const rows = await work.db
-    .select({ id, title, priceCents, unit, photos, createdAt })
-    .from(listings)
-    .where(
-      and(
-        eq(listings.ownerId, sellerId),
-        notInArray(listings.status, ['rejected', 'removed']),
-        mentions(item),
-      ),
-    )
-    .orderBy(desc(createdAt))
-    .limit(LATEST_LISTINGS);
-  return rows.filter((row) => goods.of(work).namedIn(row.title) === item);
-}
 
 async function lastOwnPrice(work: Work, sellerId: string, item: CatalogueItem) {
   const [latest] = [
@@ -64,7 +43,7 @@ export async function nearbyPrice(
     .limit(NEAREST_LISTINGS);
   const asks = rows.filter((row): row is typeof row & Ask => {
     const named = goods.of(work).namedIn(row.title);
-    return Boolean(row.priceCents && row.unit) && (named === item || named?.parentId === item.id);
+    return Boolean(row.priceCents && row.unit) && (named?.id === item.id || named?.parentId === item.id);
   });
   return neighborsPrice(asks, item.units);
 }

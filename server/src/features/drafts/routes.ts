@@ -4,6 +4,7 @@ import { route, slowRoute } from '../../platform/http/route';
 import { listingById } from '../listings';
 import { keepCrop, stageCrop } from './cropping';
 import { proposeFromPhoto, saveProposal } from './from-photo';
+import { readPriceList, savePriceList } from './from-price-list';
 import { goods } from './goods';
 import { presentDraft, presentDrafts } from './present';
 import { publishDraft } from './publishing';
@@ -18,6 +19,16 @@ export const routes = [
   ),
   route(api.writeDraft, async (work, { user, body }) =>
     presentDraft(work, user, await writeDraft(work, user, body)),
+  ),
+
+  slowRoute(
+    api.readPriceList,
+    (work, { user, body }) => readPriceList(work, user, body.photoKey),
+    async (work, { user, body }, priceList) => {
+      if (body.replacesDraftId) await setDraftStatus(work, user.id, body.replacesDraftId, 'discarded');
+      const drafts = await presentDrafts(work, user, await savePriceList(work, user, priceList));
+      return { drafts, unreadable: drafts.length === 0 };
+    },
   ),
 
   route(api.listDrafts, async (work, { user, query }) => {

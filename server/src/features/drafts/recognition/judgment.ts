@@ -16,7 +16,7 @@ export const CALIBRATION = {
   largeShare: 0.6,
   /** Head starts, in log odds: most of what neighbors photograph here is goods, and common goods. */
   commonLead: 1.5,
-  notGoodsLead: 0,
+  notGoodsLead: 1.5,
   /** A variety is named, in place of its parent, when it holds this much of their joint chance. */
   varietyShare: 0.8,
   /** Below this certainty the large model is asked too. */

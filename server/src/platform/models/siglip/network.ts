@@ -1,6 +1,6 @@
 import { OnnxWriter } from '../onnx-writer';
 import { PATCH_PIXELS, TEXT_TOKENS, type Precision, type Release, type Tower } from './releases';
-import { quantized, transposed, type ReadWeight } from './weights';
+import { quantized, spread, SPREAD_BLOCK, transposed, type ReadWeight, type Weight } from './weights';
 
 /** SigLIP 2's two towers as ONNX graphs, after `modeling_siglip.py` in huggingface/transformers. */
 export class SiglipNetwork {
@@ -52,33 +52,58 @@ export class SiglipNetwork {
   private encoder(embeddings: string) {
     let tokens = this.graph.node('Add', [embeddings, this.weight('embeddings.position_embedding.weight')]);
     for (let index = 0; index < this.release.layers; index++) {
-      const layer = `encoder.layers.${index}`;
-      const attended = this.attention(this.norm(tokens, `${layer}.layer_norm1`), `${layer}.self_attn`);
-      tokens = this.graph.node('Add', [tokens, attended]);
-      const mixed = this.perceptron(this.norm(tokens, `${layer}.layer_norm2`), `${layer}.mlp`);
-      tokens = this.graph.node('Add', [tokens, mixed]);
+      tokens = this.graph.node('Add', [tokens, this.attention(tokens, `encoder.layers.${index}`)]);
+      tokens = this.graph.node('Add', [tokens, this.perceptron(tokens, `encoder.layers.${index}`)]);
     }
     return tokens;
   }
 
-  private attention(tokens: string, name: string) {
-    const projections = ['q', 'k', 'v'].map((part) => this.encoderLinear(tokens, `${name}.${part}_proj`));
+  private attention(tokens: string, layer: string) {
+    const project = this.afterNorm(tokens, `${layer}.layer_norm1`);
+    const projections = ['q', 'k', 'v'].map((part) => project(`${layer}.self_attn.${part}_proj`));
     const attended = this.graph.node('MultiHeadAttention', projections, { num_heads: this.release.heads });
-    return this.encoderLinear(attended, `${name}.out_proj`);
+    const name = `${layer}.self_attn.out_proj`;
+    if (this.precision === 'full') return this.linear(attended, name);
+    return this.quantizedProduct(attended, this.read(`${name}.weight`), this.weight(`${name}.bias`));
   }
 
-  private perceptron(tokens: string, name: string) {
+  private perceptron(tokens: string, layer: string) {
     const { graph } = this;
-    const hidden = graph.node('FastGelu', [this.encoderLinear(tokens, `${name}.fc1`)]);
-    if (this.precision === 'full') return this.linear(hidden, `${name}.fc2`);
+    const hidden = graph.node('FastGelu', [
+      this.afterNorm(tokens, `${layer}.layer_norm2`)(`${layer}.mlp.fc1`),
+    ]);
+    const name = `${layer}.mlp.fc2`;
+    if (this.precision === 'full') return this.linear(hidden, name);
 
     // A few tokens hold huge values here, which would leave the rest no 8-bit steps. So each gets its own scale.
     const peaks = graph.node('Max', [
       graph.node('ReduceMax', [hidden], { axes: [2] }),
       graph.constant(Float32Array.of(1)),
     ]);
-    const product = this.quantizedProduct(graph.node('Div', [hidden, peaks]), `${name}.fc2`);
-    return graph.node('Add', [graph.node('Mul', [product, peaks]), this.weight(`${name}.fc2.bias`)]);
+    const product = this.quantizedProduct(graph.node('Div', [hidden, peaks]), this.read(`${name}.weight`));
+    return graph.node('Add', [graph.node('Mul', [product, peaks]), this.weight(`${name}.bias`)]);
+  }
+
+  /** Normalizes once, and returns a function that applies the named layer to the result. */
+  private afterNorm(tokens: string, normName: string): (name: string) => string {
+    const { graph } = this;
+    const normed = this.norm(tokens, normName);
+    if (this.precision === 'full') return (name) => this.linear(normed, name);
+
+    // Here a few channels are huge. Turning inputs and weights alike spreads them out, and keeps the product.
+    const identity = new Float32Array(SPREAD_BLOCK ** 2).map((_, index) =>
+      Number(index % (SPREAD_BLOCK + 1) === 0),
+    );
+    const blocks = graph.node('Reshape', [normed, graph.integers(-1, SPREAD_BLOCK)]);
+    const turned = graph.node('MatMul', [
+      blocks,
+      graph.constant(spread(identity), [SPREAD_BLOCK, SPREAD_BLOCK]),
+    ]);
+    const input = graph.node('Reshape', [turned, graph.integers(1, -1, this.release.width)]);
+    return (name) => {
+      const { shape, values } = this.read(`${name}.weight`);
+      return this.quantizedProduct(input, { shape, values: spread(values) }, this.weight(`${name}.bias`));
+    };
   }
 
   /** A learned query attends over the patches. */
@@ -97,13 +122,7 @@ export class SiglipNetwork {
     return this.linear(attended, 'head.attention.out_proj');
   }
 
-  private encoderLinear(input: string, name: string) {
-    if (this.precision === 'full') return this.linear(input, name);
-    return this.quantizedProduct(input, name, this.weight(`${name}.bias`));
-  }
-
-  private quantizedProduct(input: string, name: string, bias = '') {
-    const { values, shape } = this.read(`${name}.weight`);
+  private quantizedProduct(input: string, { values, shape }: Weight, bias = '') {
     const [outputs = 0, inputs = 0] = shape;
     const { steps, scales } = quantized(values, outputs);
     const weights = [this.graph.constant(steps, [inputs, outputs]), this.graph.constant(scales)];

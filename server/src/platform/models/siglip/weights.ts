@@ -61,3 +61,20 @@ export function quantized(values: Float32Array, outputs: number) {
   });
   return { steps, scales };
 }
+
+export const SPREAD_BLOCK = 64;
+
+/** Turns each block of values, in place, by a Hadamard matrix. Two vectors so turned keep their dot product. */
+export function spread(values: Float32Array) {
+  for (let gap = 1; gap < SPREAD_BLOCK; gap *= 2) {
+    for (let start = 0; start < values.length; start += 2 * gap) {
+      for (let index = start; index < start + gap; index++) {
+        const first = values[index] as number;
+        const second = values[index + gap] as number;
+        values[index] = (first + second) * Math.SQRT1_2;
+        values[index + gap] = (first - second) * Math.SQRT1_2;
+      }
+    }
+  }
+  return values;
+}

@@ -1,0 +1,76 @@
+import { DRAFT_REFUSALS } from '@market/contract';
+import { Refused } from '../../platform/http/refusals';
+import { defineResource } from '../../platform/resources';
+import type { Viewer, Work } from '../../platform/work';
+import { keepFile, readStoredFile, requireOwnPhotos, type StagedFile } from '../media';
+import { stagePart } from './cropping';
+import { goods } from './goods';
+import { blankPrice, type Price } from './price-rules';
+import { createScreenshotReader, ReaderBusy, type Product } from './screenshots';
+import { insertDraft } from './store';
+import type { DraftRow } from './tables';
+import { wordsForTitle } from './wording';
+
+const screenshotReader = defineResource(
+  () => createScreenshotReader(),
+  (reader) => reader.close(),
+);
+
+export interface PriceList {
+  photoKey: string;
+  products: (Product & { picture: StagedFile | null })[];
+}
+
+/** The slow half, which holds no transaction. No products means that the writing could not be read. */
+export async function readPriceList(work: Work, seller: Viewer, photoKey: string): Promise<PriceList> {
+  await requireOwnPhotos(work, seller.id, [photoKey], 'photoKey');
+  const screenshot = await readStoredFile(work, photoKey, 'detail');
+  const read = await screenshotReader
+    .of(work)
+    .read(screenshot)
+    .catch((err: unknown) => {
+      if (err instanceof ReaderBusy) {
+        throw new Refused(
+          429,
+          DRAFT_REFUSALS.busy,
+          'Many price lists are being read. Try again in a moment.',
+          { retryAfterSeconds: 5 },
+        );
+      }
+      work.log.error({ err }, 'A price list could not be read');
+      return [];
+    });
+  const products = [];
+  for (const product of read)
+    products.push({ ...product, picture: product.box && (await stagePart(work, screenshot, product.box)) });
+  return { photoKey, products };
+}
+
+function priceOf({ priceCents }: Product, unit: string): Price {
+  if (priceCents)
+    return {
+      suggestedPriceCents: priceCents,
+      unit,
+      priceBasis: { source: 'screenshot', label: 'From your price list' },
+    };
+  return blankPrice(unit, priceCents === 0 ? 'Your price list says free' : 'Its price could not be read');
+}
+
+export async function savePriceList(work: Work, seller: Viewer, { photoKey, products }: PriceList) {
+  const saved: DraftRow[] = [];
+  for (const product of products) {
+    const words = wordsForTitle(work, product.title);
+    const picture = product.picture && (await keepFile(work, seller.id, product.picture));
+    const draft = await insertDraft(work, {
+      ...words,
+      ...priceOf(product, product.unit ?? goods.of(work).find(words.itemId)?.units[0] ?? 'each'),
+      ownerId: seller.id,
+      origin: 'screenshot',
+      sourcePhotoKey: photoKey,
+      photos: picture ? [picture.key] : [],
+      confidence: product.priceCents === null ? 'unsure' : 'sure',
+    });
+    saved.push(draft);
+  }
+  return saved;
+}
