@@ -40,7 +40,7 @@ export function Dock({ state, navigation, tabs, onPost }: Props) {
                 aria-label={label}
                 aria-selected={active}
                 onPress={() => navigation.navigate(name)}
-                className={`h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full ${active ? 'shrink grow-[3] bg-action-tint px-1.5' : 'grow'}`}
+                className={`h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full ${active ? 'shrink grow-[1.5] bg-action-tint px-1.5' : 'grow'}`}
               >
                 <Icon
                   name={active ? icon : `${icon}-outline`}

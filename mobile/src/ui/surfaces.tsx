@@ -40,7 +40,7 @@ export function Section({
   );
 }
 
-export const Divider = () => <View className="h-px bg-line" />;
+export const Divider = () => <View className="h-px bg-fill" />;
 
 const TINTS = {
   neutral: ['bg-fill', 'second', 'information-circle'],

@@ -36,7 +36,7 @@ export function FieldNote({ error, hint }: Pick<FrameProps, 'error' | 'hint'>) {
       role={error ? 'alert' : undefined}
       variant="caption"
       tone={error ? 'danger' : 'faint'}
-      className="min-h-4"
+      className="mb-0.5 min-h-4"
     >
       {error ?? hint}
     </Text>

@@ -27,9 +27,12 @@ export function AccountFrame({
 }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+    <View role="main" className="flex-1 bg-card" style={{ paddingTop: top }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center">
-        <View className="w-full max-w-md gap-2 self-center px-5 pt-6" style={{ paddingBottom: bottom + 24 }}>
+        <View
+          className="w-full max-w-md gap-1.5 self-center px-5 pt-6"
+          style={{ paddingBottom: bottom + 24 }}
+        >
           <Emblem />
           <Heading level={1} variant="display" className="mt-3">
             {title}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { callApi, notifyProblem } from '@/api';
 import { startSession } from '@/auth';
 import { askForLocation, goBack } from '@/lib';
-import { Button, Card, CheckboxField, FormProblem, TextField, Toggle, useSchemaForm } from '@/ui';
+import { Button, CheckboxField, FormProblem, TextField, Toggle, useSchemaForm } from '@/ui';
 import { AccountFrame } from './AccountFrame';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT, ZIP_INPUT } from './inputs';
 
@@ -26,22 +26,19 @@ export function SignUpPage() {
   }
 
   return (
-    <AccountFrame
-      title="Join your neighbors"
-      subtitle="One free account lets you buy, sell, share and trade."
-    >
+    <AccountFrame title="Join your neighbors" subtitle="Buy, sell, share and trade, for free.">
       <TextField control={control} name="displayName" {...NAME_INPUT} />
       <TextField control={control} name="email" {...EMAIL_INPUT} />
       <TextField control={control} name="password" label="Password" {...NEW_PASSWORD_INPUT} />
       <TextField control={control} name="zip" {...ZIP_INPUT} />
-      <Card flush className="px-4 py-1">
-        <Toggle
-          label="Use my location"
-          detail="Optional. It sorts listings by distance, and is kept only to about half a mile."
-          value={located}
-          onChange={(on) => shareLocation(on).catch(notifyProblem)}
-        />
-      </Card>
+
+      <Toggle
+        label="Use my location"
+        detail="Optional. It sorts listings by distance, and is kept only to about half a mile."
+        value={located}
+        onChange={(on) => shareLocation(on).catch(notifyProblem)}
+      />
+
       <CheckboxField
         control={control}
         name="acceptTerms"

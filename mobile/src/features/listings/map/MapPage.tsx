@@ -1,4 +1,4 @@
-import { api, LISTING_TYPES, type MapPin } from '@market/contract';
+import { api, LISTING_TYPES, MOST_COUNTED_IN_PIN, type MapPin } from '@market/contract';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { useDebounce } from 'use-debounce';
 import { useApiPages, useApiQuery } from '@/api';
 import { useAccount } from '@/auth';
 import { CAN_SHOW_MAP } from '@/config';
-import { countOf } from '@/lib';
 import { shadows, usePalette } from '@/theme';
 import {
   blockingProblem,
@@ -24,10 +23,12 @@ import { useFeedQuery } from '../browse/filters';
 import { TypeDot } from '../components/badges';
 import { ListingCard, ListingRow, ListingSkeletons } from '../components/ListingCard';
 import { TYPE_WORDS } from '../wording';
-import { askableBounds, boundsAround, zoomTarget, type Bounds } from './geometry';
+import { askableBounds, boundsAround, spanOf, zoomTarget, type Bounds } from './geometry';
 import { MapCanvas } from './MapCanvas';
 
 const LOWER_48: Bounds = { south: 24.5, north: 49.5, west: -125, east: -67 };
+/** About 350 feet. Spots this close are listed together, since zooming would barely part them. */
+const NEXT_DOOR_DEGREES = 0.001;
 const NOTHING = <EmptyView icon="map-outline" title="Nothing nearby yet — widen your radius" />;
 
 function Legend() {
@@ -50,11 +51,11 @@ function Legend() {
   );
 }
 
-/** Every listing at one spot, since they share a pin. */
-function SpotSheet({ spotId, count, onClose }: { spotId: string; count: number; onClose: () => void }) {
+/** Every listing under one pin. */
+function SpotSheet({ pin: { spotId, bounds }, onClose }: { pin: MapPin; onClose: () => void }) {
   const listings = useApiPages(
     api.browseListings,
-    { query: { ...useFeedQuery(), spotId } },
+    { query: { ...useFeedQuery(), ...(spotId ? { spotId } : askableBounds(bounds)) } },
     { persist: false },
   );
   const [first] = listings.items;
@@ -67,7 +68,7 @@ function SpotSheet({ spotId, count, onClose }: { spotId: string; count: number; 
     <Sheet
       open
       scroll={Boolean(alone)}
-      title={first ? `Near ${first.area}` : countOf(count, 'listing')}
+      title={first ? `Near ${first.area}` : 'Listings here'}
       onClose={onClose}
     >
       {alone ? (
@@ -86,9 +87,12 @@ function SpotSheet({ spotId, count, onClose }: { spotId: string; count: number; 
 
 const idOf = ({ lat, lng }: MapPin) => `${lat},${lng}`;
 
-function labelOf({ count, type, spotId }: MapPin) {
-  if (count === 1) return `${TYPE_WORDS[type].label} listing`;
-  return `${countOf(count, 'listing')}${spotId ? ' at one spot' : ', zoom in'}`;
+const staysTogether = ({ spotId, bounds }: MapPin) => spotId !== null || spanOf(bounds) < NEXT_DOOR_DEGREES;
+
+function labelOf(pin: MapPin) {
+  if (pin.count === 1) return `${TYPE_WORDS[pin.type].label} listing`;
+  const count = pin.count < MOST_COUNTED_IN_PIN ? pin.count : `${MOST_COUNTED_IN_PIN} or more`;
+  return `${count} listings${staysTogether(pin) ? ' at one spot' : ', zoom in'}`;
 }
 
 function PinMap() {
@@ -116,7 +120,7 @@ function PinMap() {
 
   function openPin(id: string) {
     const pin = pins.find((each) => idOf(each) === id);
-    if (pin?.spotId) setOpened(pin);
+    if (pin && staysTogether(pin)) setOpened(pin);
     else if (pin) setZoom({ from: home, to: zoomTarget(pin.bounds) });
   }
 
@@ -163,9 +167,7 @@ function PinMap() {
           onPress={() => setZoom({ from: home, to: { ...home } })}
         />
       </View>
-      {opened?.spotId && (
-        <SpotSheet spotId={opened.spotId} count={opened.count} onClose={() => setOpened(undefined)} />
-      )}
+      {opened && <SpotSheet pin={opened} onClose={() => setOpened(undefined)} />}
     </View>
   );
 }

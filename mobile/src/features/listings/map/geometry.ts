@@ -49,8 +49,10 @@ export function askableBounds({ south, north, west, east }: Bounds): Bounds {
   };
 }
 
+export const spanOf = ({ south, north, west, east }: Bounds) => Math.max(north - south, east - west);
+
 /** A cluster's bounds with room around them, so that no pin lands on the map's edge. */
 export function zoomTarget({ south, north, west, east }: Bounds): Bounds {
-  const margin = Math.max(north - south, east - west, 0.0004) * 0.3;
+  const margin = spanOf({ south, north, west, east }) * 0.3;
   return { south: south - margin, north: north + margin, west: west - margin, east: east + margin };
 }

@@ -64,19 +64,26 @@ function Photos({ control }: Props) {
   );
 }
 
-function Price({ control }: Props) {
+function UnitChips({ control }: Props) {
   const { field: unit } = useController({ control, name: 'unit' });
+
+  return (
+    <PillRail className="-mx-4 -mt-3">
+      {USUAL_UNITS.map((name) => (
+        <Chip key={name} label={name} selected={unit.value === name} onPress={() => unit.onChange(name)} />
+      ))}
+    </PillRail>
+  );
+}
+
+function Price({ control }: Props) {
   return (
     <>
       <View className="flex-row gap-3">
         <MoneyField control={control} name="priceCents" label="Price" className="flex-1" />
         <TextField control={control} name="unit" label="Unit" autoCapitalize="none" className="flex-1" />
       </View>
-      <PillRail className="-mx-4 -mt-2">
-        {USUAL_UNITS.map((name) => (
-          <Chip key={name} label={name} selected={unit.value === name} onPress={() => unit.onChange(name)} />
-        ))}
-      </PillRail>
+      <UnitChips control={control} />
     </>
   );
 }

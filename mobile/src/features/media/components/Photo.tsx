@@ -6,6 +6,11 @@ import { bearerHeaders, useBearer } from '@/api';
 import { API_URL } from '@/config';
 import type { PhotoSize } from '../photo-size';
 
+// Photos are cached by address alone, so the next account must not inherit them.
+useBearer.subscribe(
+  ({ token }) => token || void Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+);
+
 interface Props {
   /** A media key, or a file on the device. */
   photo: string | { uri: string };

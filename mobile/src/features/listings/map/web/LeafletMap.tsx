@@ -51,7 +51,7 @@ export default function LeafletMap({
       zoom: 10,
       preferCanvas: true,
       minZoom: 3,
-      maxZoom: 20,
+      maxZoom: 18,
       zoomSnap: 0.25,
       zoomControl: false,
       // A zoom's animation outlives a map that is removed during it, and then throws.
