@@ -34,8 +34,8 @@ function contentsOf(backup) {
   };
 }
 
-test('a server with no moderator says how to make one, and keeps its channel to its owner', () => {
-  expect(server.output()).toContain('moderator add EMAIL');
+test('a server with no moderator says how to make one, and keeps its channel to its owner', async () => {
+  await expect.poll(server.output).toContain('moderator add EMAIL');
   expect(statSync(join(server.env.DATA_DIR, 'operator.json')).mode & 0o077).toBe(0);
 });
 
