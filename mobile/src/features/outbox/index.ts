@@ -5,5 +5,5 @@ export { deviceRecords, eraseDeviceWork } from './device/records';
 export { postsOf, queuePost, removePost, usePosts } from './posts';
 export type { PermitAttachment, Post, PostContent } from './queue';
 export { worthRetrying } from './retry-rules';
-export { keepPermit, submitPost, usePostToFix, type FormPost } from './submit';
+export { keepPermit, submitPost, usePostToFix, type ChosenPermit } from './submit';
 export { callerFor, startWorker, type WorkerState } from './worker';

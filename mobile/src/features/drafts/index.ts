@@ -1,0 +1,2 @@
+export { AskPage } from './components/AskPage';
+export { BatchRunner } from './runner';
