@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { SignedInOnly, useAccount } from '@/auth';
 import { AccountWatcher } from '@/features/accounts';
 import { ClaimWatcher } from '@/features/claims';
+import { BatchRunner } from '@/features/drafts';
 import { ListingWatcher } from '@/features/listings';
 import { MessageAlerts } from '@/features/messages';
 import { OutboxRunner } from '@/features/outbox';
@@ -18,6 +19,7 @@ function NeighborWatchers() {
       <MessageAlerts />
       <ClaimWatcher />
       <OutboxRunner />
+      <BatchRunner />
       <VisibilityWatcher />
       <SafetySheets />
     </>

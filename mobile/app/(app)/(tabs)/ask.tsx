@@ -1,4 +1,10 @@
-import { AssistantComposer, AssistantStarters, AssistantTurns, PlannerEntry, useAssistantChat } from '@/features/assistant';
+import {
+  AssistantComposer,
+  AssistantStarters,
+  AssistantTurns,
+  PlannerEntry,
+  useAssistantChat,
+} from '@/features/assistant';
 import { AskPage } from '@/features/drafts';
 
 export default function AskTab() {

@@ -19,12 +19,16 @@ function namedCard(from: DraftCard, order: number, naming: Naming, edits: Edits 
 export function batchActions(accountId: string) {
   const cards = cardsOf(accountId);
   const call = callerFor(accountId);
-  const set = (id: string, changes: Partial<DraftCard>) => changeCard(accountId, id, (card) => ({ ...card, ...changes }));
-  const move = (id: string, made: Move) => changeCard(accountId, id, (card) => afterMove(card, made, newId()));
+  const set = (id: string, changes: Partial<DraftCard>) =>
+    changeCard(accountId, id, (card) => ({ ...card, ...changes }));
+  const move = (id: string, made: Move) =>
+    changeCard(accountId, id, (card) => afterMove(card, made, newId()));
 
   /** A place between this card and the next, `share` of the way along. */
   function orderAfter({ order }: DraftCard, share: number) {
-    return order + share * Math.min(1, (cards.all().find((next) => next.order > order)?.order ?? Infinity) - order);
+    return (
+      order + share * Math.min(1, (cards.all().find((next) => next.order > order)?.order ?? Infinity) - order)
+    );
   }
 
   /** Points out what these cards lack, and gives the others' posts. */
@@ -63,10 +67,15 @@ export function batchActions(accountId: string) {
         (card.rows ?? [])
           .filter(({ title }) => title.trim())
           .map(({ title, price, unit }, index, rows) =>
-            namedCard(card, orderAfter(card, index / rows.length), { title: title.trim(), fromPriceList: true }, {
-              ...(price.trim() && { price }),
-              ...(unit.trim() && { unit }),
-            }),
+            namedCard(
+              card,
+              orderAfter(card, index / rows.length),
+              { title: title.trim(), fromPriceList: true },
+              {
+                ...(price.trim() && { price }),
+                ...(unit.trim() && { unit }),
+              },
+            ),
           ),
       );
     },
@@ -119,7 +128,8 @@ export function batchActions(accountId: string) {
     },
 
     clearFinished() {
-      for (const card of cards.all()) if (isFinished(card, currentPhase(accountId, card))) removeCard(accountId, card.id);
+      for (const card of cards.all())
+        if (isFinished(card, currentPhase(accountId, card))) removeCard(accountId, card.id);
     },
   };
 }

@@ -6,7 +6,8 @@ export const { of: cardsOf, useAll: useCards } = deviceRecords<DraftCard>('cards
 export const postOfCard = (accountId: string, { postId }: DraftCard) =>
   postId ? postsOf(accountId).get(postId) : undefined;
 
-export const currentPhase = (accountId: string, card: DraftCard) => phaseOf(card, postOfCard(accountId, card));
+export const currentPhase = (accountId: string, card: DraftCard) =>
+  phaseOf(card, postOfCard(accountId, card));
 
 const filesOfCard = ({ file, edits }: DraftCard) => [file, edits.permit?.file].flatMap((name) => name ?? []);
 
@@ -14,7 +15,10 @@ const filesOfCard = ({ file, edits }: DraftCard) => [file, edits.permit?.file].f
 export function dropUnusedFiles(accountId: string, names: string[]) {
   if (names.length === 0) return;
   const used = new Set(cardsOf(accountId).all().flatMap(filesOfCard));
-  void dropKept(accountId, names.filter((name) => !used.has(name)));
+  void dropKept(
+    accountId,
+    names.filter((name) => !used.has(name)),
+  );
 }
 
 /** Stores the cards that stand in place of one, and drops the files and the post that none of them holds. */
@@ -29,7 +33,10 @@ export function replaceCard(accountId: string, id: string, next: (card: DraftCar
   if (!survivor) cards.remove(id);
   if (before.postId && before.postId !== survivor?.postId) removePost(accountId, before.postId);
   const held = after.flatMap(filesOfCard);
-  dropUnusedFiles(accountId, filesOfCard(before).filter((name) => !held.includes(name)));
+  dropUnusedFiles(
+    accountId,
+    filesOfCard(before).filter((name) => !held.includes(name)),
+  );
 }
 
 export const changeCard = (accountId: string, id: string, next: (card: DraftCard) => DraftCard) =>

@@ -69,17 +69,22 @@ export function usePublishing() {
   const { refetch } = spots;
   const mayLackSpot = online && !spots.data?.items.length;
 
-  const publish = useCallback(async (ids: string[]) => {
-    const ready = actions.check(ids).map(({ id }) => id);
-    if (ids.length > 1 && ready.length < ids.length) {
-      notify(`${countOf(ids.length - ready.length, 'card needs', 'cards need')} fixing first`, { tone: 'info' });
-    }
-    if (ready.length === 0) return;
-    // Offline they are queued all the same, and the server says so if a spot is missing.
-    const hasNoSpot = mayLackSpot && (await refetch()).data?.items.length === 0;
-    if (hasNoSpot) setAwaitingSpot(ready);
-    else actions.publish(ready);
-  }, [actions, mayLackSpot, refetch]);
+  const publish = useCallback(
+    async (ids: string[]) => {
+      const ready = actions.check(ids).map(({ id }) => id);
+      if (ids.length > 1 && ready.length < ids.length) {
+        notify(`${countOf(ids.length - ready.length, 'card needs', 'cards need')} fixing first`, {
+          tone: 'info',
+        });
+      }
+      if (ready.length === 0) return;
+      // Offline they are queued all the same, and the server says so if a spot is missing.
+      const hasNoSpot = mayLackSpot && (await refetch()).data?.items.length === 0;
+      if (hasNoSpot) setAwaitingSpot(ready);
+      else actions.publish(ready);
+    },
+    [actions, mayLackSpot, refetch],
+  );
 
   const spotSheet = {
     open: awaitingSpot !== null,

@@ -6,7 +6,10 @@ type Alternative = AIDraft['alternatives'][number];
 export const namingOf = ({ otherNames: _, ...item }: CatalogueEntry): Naming => ({ item });
 
 /** Without the catalogue on the device, the server's reply fills in the rest. */
-export function namingFor({ itemId, title, categoryId }: Alternative, catalogue: CatalogueEntry[] = []): Naming {
+export function namingFor(
+  { itemId, title, categoryId }: Alternative,
+  catalogue: CatalogueEntry[] = [],
+): Naming {
   const entry = catalogue.find(({ id }) => id === itemId);
   return entry
     ? namingOf(entry)

@@ -4,7 +4,10 @@ import { callerFor, keepOnDevice, keptUri, queuePost } from '@/features/outbox';
 import type { DraftCard, Task } from './card';
 import type { Outcome } from './task-outcomes';
 
-const done = (changes?: Extract<Outcome, { kind: 'done' }>['changes']): Outcome => ({ kind: 'done', changes });
+const done = (changes?: Extract<Outcome, { kind: 'done' }>['changes']): Outcome => ({
+  kind: 'done',
+  changes,
+});
 
 /** Does one task. Rejects with a `Problem`, or with an error of the device's. */
 export async function perform(accountId: string, card: DraftCard, task: Task): Promise<Outcome> {
@@ -34,7 +37,11 @@ export async function perform(accountId: string, card: DraftCard, task: Task): P
       const body = { itemId: item?.id, title };
       const draft = params
         ? await call(api.reviseDraft, { params, body }, once)
-        : await call(api.writeDraft, { body: { ...body, fromPriceList, photoKey: photoKey || undefined } }, once);
+        : await call(
+            api.writeDraft,
+            { body: { ...body, fromPriceList, photoKey: photoKey || undefined } },
+            once,
+          );
       return done({ draft });
     }
     case 'discard':

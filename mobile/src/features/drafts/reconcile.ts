@@ -16,7 +16,8 @@ export function reconcile({ before, now, openDrafts, hasPost }: Sources) {
   const remove: DraftCard[] = [];
 
   for (const card of now) {
-    if (!card.draft || !before.includes(card) || card.todo.length > 0 || card.discarded || hasPost(card)) continue;
+    if (!card.draft || !before.includes(card) || card.todo.length > 0 || card.discarded || hasPost(card))
+      continue;
     const draft = open.get(card.draft.id);
     if (!draft) remove.push(card);
     else if (JSON.stringify(draft) !== JSON.stringify(card.draft)) put.push({ ...card, draft });
@@ -26,5 +27,8 @@ export function reconcile({ before, now, openDrafts, hasPost }: Sources) {
   if (now.some(nextTask)) return { put, remove };
   const known = new Set([...before, ...now].map(({ draft }) => draft?.id));
   const arrivals = openDrafts.filter(({ id }) => !known.has(id));
-  return { put: [...put, ...arrivals.map((draft) => cardForDraft(draft, Date.parse(draft.createdAt)))], remove };
+  return {
+    put: [...put, ...arrivals.map((draft) => cardForDraft(draft, Date.parse(draft.createdAt)))],
+    remove,
+  };
 }

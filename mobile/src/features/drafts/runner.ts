@@ -43,7 +43,8 @@ export function startBatch(accountId: string) {
   const cards = cardsOf(accountId);
   const longAgo = subHours(Date.now(), FINISHED_CARD_HOURS).getTime();
   for (const card of cards.all()) {
-    if (card.order < longAgo && isFinished(card, currentPhase(accountId, card))) removeCard(accountId, card.id);
+    if (card.order < longAgo && isFinished(card, currentPhase(accountId, card)))
+      removeCard(accountId, card.id);
   }
   return startWorker((state) =>
     dueTasks(cards.all(), state).map(({ card, task }) => ({

@@ -8,7 +8,9 @@ export type Move =
 
 /** The tasks that take a card's photo to a draft, from wherever it has got to. */
 export function photoTasks({ shrunk, photoKey }: Pick<DraftCard, 'shrunk' | 'photoKey'>, id: string): Task[] {
-  const kinds = photoKey ? (['draft'] as const) : (['shrink', 'upload', 'draft'] as const).slice(shrunk ? 1 : 0);
+  const kinds = photoKey
+    ? (['draft'] as const)
+    : (['shrink', 'upload', 'draft'] as const).slice(shrunk ? 1 : 0);
   return kinds.map((kind) => ({ kind, id: `${id}/${kind}` }));
 }
 
@@ -23,13 +25,25 @@ export function afterMove(card: DraftCard, move: Move, id: string): DraftCard {
       // A title typed now replaces one typed before. Choosing an item leaves it.
       const edits = move.naming.title ? { ...card.edits, title: undefined } : card.edits;
       const unsendable = card.failure !== null && !card.photoKey;
-      return { ...card, edits, todo: adding(move), failure: null, rows: null, file: unsendable ? null : card.file };
+      return {
+        ...card,
+        edits,
+        todo: adding(move),
+        failure: null,
+        rows: null,
+        file: unsendable ? null : card.file,
+      };
     }
     case 'publish': {
       const post: Task = { kind: 'post', content: move.content, id };
       // The post carries all that a naming would change, so it need not wait for one.
       const first = card.draft && card.todo.every(({ kind }) => kind === 'name');
-      return { ...card, ticked: false, postId: id, todo: first ? [post, ...card.todo] : [...card.todo, post] };
+      return {
+        ...card,
+        ticked: false,
+        postId: id,
+        todo: first ? [post, ...card.todo] : [...card.todo, post],
+      };
     }
     case 'retry':
       if (card.draft || awaits(card, 'draft')) return card;
@@ -37,7 +51,9 @@ export function afterMove(card: DraftCard, move: Move, id: string): DraftCard {
     case 'read-list':
       return { ...card, failure: null, ticked: false, todo: adding({ kind: 'read-list' }) };
     case 'discard':
-      return card.discarded ? card : { ...card, discarded: true, ticked: false, todo: adding({ kind: 'discard' }) };
+      return card.discarded
+        ? card
+        : { ...card, discarded: true, ticked: false, todo: adding({ kind: 'discard' }) };
     case 'undo':
       return card.discarded ? { ...card, discarded: false, todo: adding({ kind: 'restore' }) } : card;
   }

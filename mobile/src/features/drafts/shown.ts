@@ -12,7 +12,10 @@ import { dollarNotation, wholeNotation, type Notation } from '@/lib';
 import { pendingNaming, type DraftCard, type Naming } from './card';
 import type { Move } from './seller-moves';
 
-type Proposal = Pick<AIDraft, 'itemId' | 'title' | 'description' | 'categoryId' | 'unit' | 'units' | 'suggestedPriceCents'> &
+type Proposal = Pick<
+  AIDraft,
+  'itemId' | 'title' | 'description' | 'categoryId' | 'unit' | 'units' | 'suggestedPriceCents'
+> &
   Partial<AIDraft>;
 
 /** What a naming says by itself, shown at once and until the server has priced it. */
@@ -26,16 +29,25 @@ function proposalFrom({ item, title = '' }: Naming, draft: AIDraft | null): Prop
     units,
   };
   if (draft?.priceBasis.source === 'screenshot') {
-    return { ...words, unit: draft.unit, suggestedPriceCents: draft.suggestedPriceCents, priceBasis: draft.priceBasis };
+    return {
+      ...words,
+      unit: draft.unit,
+      suggestedPriceCents: draft.suggestedPriceCents,
+      priceBasis: draft.priceBasis,
+    };
   }
-  const priceBasis = guidePriceCents ? ({ source: 'estimate', label: 'Estimated price' } as const) : undefined;
+  const priceBasis = guidePriceCents
+    ? ({ source: 'estimate', label: 'Estimated price' } as const)
+    : undefined;
   return { ...words, unit: units[0] ?? 'each', suggestedPriceCents: guidePriceCents, priceBasis };
 }
 
 const sameWords = (a: string, b: string) => plainWords(a).join(' ') === plainWords(b).join(' ');
 
 function pricingOf({ edits }: DraftCard, proposal: Proposal) {
-  const variety = proposal.varieties?.find(({ name, priceCents }) => priceCents && sameWords(name, edits.variety ?? ''));
+  const variety = proposal.varieties?.find(
+    ({ name, priceCents }) => priceCents && sameWords(name, edits.variety ?? ''),
+  );
   const suggested = variety
     ? { cents: variety.priceCents, unit: variety.unit, source: `Your last price for ${variety.name}` }
     : { cents: proposal.suggestedPriceCents, unit: proposal.unit, source: proposal.priceBasis?.label ?? '' };
@@ -44,7 +56,9 @@ function pricingOf({ edits }: DraftCard, proposal: Proposal) {
   const price = edits.price ?? shown;
   const otherUnit = shown && suggested.unit && unit !== suggested.unit;
   const priceNote = !shown
-    ? price ? '' : suggested.source
+    ? price
+      ? ''
+      : suggested.source
     : price !== shown || otherUnit
       ? `Suggested: $${shown}${otherUnit ? ` / ${suggested.unit}` : ''} · ${suggested.source}`
       : suggested.source;
@@ -80,22 +94,29 @@ export function shownOn(card: DraftCard) {
     remembered,
     restock: Boolean(edits.restock && remembered?.canRestock),
     unsure: proposal.confidence === 'unsure' && !edits.confirmed && edits.title === undefined,
-    asksSameRecipe: Boolean(remembered?.recipe) && (edits.sameRecipe ?? edits.ingredients ?? edits.allergens) === undefined,
+    asksSameRecipe:
+      Boolean(remembered?.recipe) && (edits.sameRecipe ?? edits.ingredients ?? edits.allergens) === undefined,
     asksIngredients: hasRecipe(categoryId),
     labelWarning: Boolean(proposal.labelWarning),
-    regulated: categoryOf(categoryId).regulated || Boolean(proposal.regulated && categoryId === proposal.categoryId),
+    regulated:
+      categoryOf(categoryId).regulated || Boolean(proposal.regulated && categoryId === proposal.categoryId),
   };
 }
 export type Shown = ReturnType<typeof shownOn>;
 
 export type Problems = Partial<Record<keyof DraftOverrides, string>>;
-const PostFields = DraftOverrides.extend(ListingFields.pick({ type: true, title: true, categoryId: true }).shape);
+const PostFields = DraftOverrides.extend(
+  ListingFields.pick({ type: true, title: true, categoryId: true }).shape,
+);
 
 const readTyped = (notation: Notation<number>, typed: string): { value?: number; problem?: string } =>
   typed.trim() ? notation.read(typed) : {};
 
 /** The post that this card makes, or what stands in its way, by field. */
-export function postFrom(card: DraftCard): { problems: Problems; content?: Extract<Move, { kind: 'publish' }>['content'] } {
+export function postFrom(card: DraftCard): {
+  problems: Problems;
+  content?: Extract<Move, { kind: 'publish' }>['content'];
+} {
   const shown = shownOn(card);
   const { type, title, description, categoryId, restock, photos } = shown;
   const { pickupSpotId, permitIds, permit = null, droppedPhotos } = card.edits;

@@ -10,6 +10,7 @@ export { BrowsePage } from './browse/BrowsePage';
 export { ListingPage } from './detail/ListingPage';
 export { MapPage } from './map/MapPage';
 export { EditListingPage } from './post/EditListingPage';
-export { pickPermit } from './post/pick-permit';
+export { PermitFields } from './post/PermitFields';
+export { BLANK_POST, PostRules } from './post/post-values';
 export { PostPage } from './post/PostPage';
 export { forgetUnfinishedPost } from './post/unfinished-post';

@@ -35,15 +35,27 @@ export function AskPage({ conversation, conversationLength, composer }: Props) {
     const post = posts.find(({ id }) => id === card.postId);
     return { card, post, phase: phaseOf(card, post) };
   });
-  const ticked = cards.filter(({ card, phase }) => card.ticked && isEditable(phase)).map(({ card }) => card.id);
+  const ticked = cards
+    .filter(({ card, phase }) => card.ticked && isEditable(phase))
+    .map(({ card }) => card.id);
 
   const { scroller, onContentSizeChange, onCardsLayout, showNewCards } = useScrollToNew(conversationLength);
   const addPhotos = useAddPhotos(() => showNewCards(cards.length > 0));
 
   const photoButtons = (
     <View className="-ml-2 -mr-1 flex-row">
-      <IconButton icon="camera-outline" label="Take a photo" tone="action" onPress={() => addPhotos('camera')} />
-      <IconButton icon="images-outline" label="Add photos" tone="action" onPress={() => addPhotos('library')} />
+      <IconButton
+        icon="camera-outline"
+        label="Take a photo"
+        tone="action"
+        onPress={() => addPhotos('camera')}
+      />
+      <IconButton
+        icon="images-outline"
+        label="Add photos"
+        tone="action"
+        onPress={() => addPhotos('library')}
+      />
     </View>
   );
 
@@ -51,8 +63,16 @@ export function AskPage({ conversation, conversationLength, composer }: Props) {
     <>
       {ticked.length > 0 && (
         <View className="flex-row gap-2">
-          <Button variant="secondary" label="Deselect" onPress={() => ticked.forEach((id) => tick(id, false))} />
-          <Button label={`Publish ${countOf(ticked.length, 'listing')}`} className="flex-1" onPress={() => publish(ticked)} />
+          <Button
+            variant="secondary"
+            label="Deselect"
+            onPress={() => ticked.forEach((id) => tick(id, false))}
+          />
+          <Button
+            label={`Publish ${countOf(ticked.length, 'listing')}`}
+            className="flex-1"
+            onPress={() => publish(ticked)}
+          />
         </View>
       )}
       <View className={ticked.length > 0 ? 'hidden' : ''}>{composer(photoButtons)}</View>
@@ -62,12 +82,29 @@ export function AskPage({ conversation, conversationLength, composer }: Props) {
   return (
     <Screen title="Ask AI" scroll={false} footer={footer}>
       {cards.length > 0 && <BatchBar cards={cards} />}
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4 pt-1" onContentSizeChange={onContentSizeChange}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+        onContentSizeChange={onContentSizeChange}
+      >
         <View className="gap-3" onLayout={onCardsLayout}>
           {cards.length === 0 && <Invitation onAdd={addPhotos} />}
-          {all.length > limit && <Button small variant="plain" label="Show older drafts" onPress={() => setLimit(limit + CARDS_AT_ONCE)} />}
+          {all.length > limit && (
+            <Button
+              small
+              variant="plain"
+              label="Show older drafts"
+              onPress={() => setLimit(limit + CARDS_AT_ONCE)}
+            />
+          )}
           {cards.map(({ card, post }) => (
-            <BatchCard key={card.id} {...{ card, post }} lookAlike={earlierLookAlike(card, all)} onPublish={publish} />
+            <BatchCard
+              key={card.id}
+              {...{ card, post }}
+              lookAlike={earlierLookAlike(card, all)}
+              onPublish={publish}
+            />
           ))}
         </View>
         {conversation}

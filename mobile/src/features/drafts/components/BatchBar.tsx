@@ -21,7 +21,8 @@ function standing(cards: PhasedCard[]) {
   const count = (...phases: Phase[]) => cards.filter(({ phase }) => phases.includes(phase)).length;
   const [working, drafts] = [count('working'), count('open', 'parked')];
   const total = working + count('open', 'parked', 'failed', 'list');
-  if (working > 0) return { text: `${total - working} of ${total} drafted`, fraction: (total - working) / total };
+  if (working > 0)
+    return { text: `${total - working} of ${total} drafted`, fraction: (total - working) / total };
 
   const unsure = cards.filter(({ card, phase }) => isEditable(phase) && shownOn(card).unsure).length;
   const toCheck = unsure + count('failed', 'list');
@@ -50,14 +51,27 @@ export function BatchBar({ cards }: { cards: PhasedCard[] }) {
         </Text>
         <View className="-mr-3 flex-row">
           {cards.some(({ card, phase }) => isFinished(card, phase)) && (
-            <Button small variant="plain" label={selectable ? 'Clear' : 'Clear finished'} aria-label="Clear finished" onPress={clearFinished} />
+            <Button
+              small
+              variant="plain"
+              label={selectable ? 'Clear' : 'Clear finished'}
+              aria-label="Clear finished"
+              onPress={clearFinished}
+            />
           )}
           {selectable && (
-            <Button small variant="plain" label={ready.length === open.length ? 'Select all' : `Select ${ready.length} ready`} onPress={() => ready.forEach(({ id }) => tick(id, true))} />
+            <Button
+              small
+              variant="plain"
+              label={ready.length === open.length ? 'Select all' : `Select ${ready.length} ready`}
+              onPress={() => ready.forEach(({ id }) => tick(id, true))}
+            />
           )}
         </View>
       </View>
-      <View className="h-1">{fraction !== undefined && <ProgressBar label="Photos drafted" fraction={fraction} />}</View>
+      <View className="h-1">
+        {fraction !== undefined && <ProgressBar label="Photos drafted" fraction={fraction} />}
+      </View>
     </View>
   );
 }

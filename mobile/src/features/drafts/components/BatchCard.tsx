@@ -51,7 +51,9 @@ export const BatchCard = memo(function BatchCard({ card, post, lookAlike, onPubl
 
   return (
     <Card flush role="article" aria-label={shownOn(card).fullTitle || 'Photo'}>
-      <View className={`p-3 ${folding ? 'pointer-events-none opacity-50' : ''}`}>{face(folding ? unfolded : phase)}</View>
+      <View className={`p-3 ${folding ? 'pointer-events-none opacity-50' : ''}`}>
+        {face(folding ? unfolded : phase)}
+      </View>
       {!isFolded(phase) && <CardTools tool={tool} {...parts} />}
     </Card>
   );

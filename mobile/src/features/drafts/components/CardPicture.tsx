@@ -21,7 +21,11 @@ export function CardPicture({ card, className }: { card: DraftCard; className: s
 
   return (
     <View className={`items-center justify-center overflow-hidden rounded-lg bg-fill ${className}`}>
-      {photo ? <Photo photo={photo} className="absolute inset-0" /> : <Icon name="image-outline" tone="faint" />}
+      {photo ? (
+        <Photo photo={photo} className="absolute inset-0" />
+      ) : (
+        <Icon name="image-outline" tone="faint" />
+      )}
       {photos.length > 1 && (
         <View className="absolute bottom-1 right-1 flex-row items-center gap-1 rounded-full bg-scrim px-1.5 py-0.5">
           <Icon name="images" size={11} tone="white" />

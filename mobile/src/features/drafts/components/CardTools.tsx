@@ -29,10 +29,22 @@ function MoreSheet({ card, onTool }: Props) {
     <Sheet open title={shownOn(card).fullTitle || 'Draft'} onClose={() => onTool(null)}>
       <View className="-mx-4 -my-2">
         <Row icon="swap-horizontal" label="It's something else" onPress={() => onTool('name')} />
-        {croppablePhotos(card).length > 0 && <Row icon="crop" label="Crop photo" onPress={() => onTool('crop')} />}
-        {canMerge(card) && <Row icon="git-merge-outline" label="Merge with other cards" onPress={() => onTool('merge')} />}
-        {hasPicture && <Row icon="add-circle-outline" label="Add another item from this photo" onPress={() => onTool('another')} />}
-        {hasPicture && !fromList && !card.postId && !pendingNaming(card) && <Row icon="receipt-outline" label="This is a price list" onPress={readAsList} />}
+        {croppablePhotos(card).length > 0 && (
+          <Row icon="crop" label="Crop photo" onPress={() => onTool('crop')} />
+        )}
+        {canMerge(card) && (
+          <Row icon="git-merge-outline" label="Merge with other cards" onPress={() => onTool('merge')} />
+        )}
+        {hasPicture && (
+          <Row
+            icon="add-circle-outline"
+            label="Add another item from this photo"
+            onPress={() => onTool('another')}
+          />
+        )}
+        {hasPicture && !fromList && !card.postId && !pendingNaming(card) && (
+          <Row icon="receipt-outline" label="This is a price list" onPress={readAsList} />
+        )}
       </View>
     </Sheet>
   );
@@ -61,7 +73,14 @@ export function CardTools({ card, tool, onTool }: Props & { tool: Tool | null })
       );
     }
     case 'another':
-      return <NameSheet {...sheet} title="What else is in it?" alternatives={alternatives} onName={(naming) => addItemFrom(card, naming)} />;
+      return (
+        <NameSheet
+          {...sheet}
+          title="What else is in it?"
+          alternatives={alternatives}
+          onName={(naming) => addItemFrom(card, naming)}
+        />
+      );
     case 'edit':
       return <EditSheet {...sheet} />;
     case 'recipe':

@@ -17,7 +17,18 @@ const OUTCOMES: Record<ListingStatus, { label: string; tone: Tint }> = {
   rejected: { label: 'Needs fixing', tone: 'danger' },
 };
 
-function Summary({ card, title, note, ...tag }: { card: DraftCard; title: string; note?: string | null; label: string; tone?: Tint }) {
+function Summary({
+  card,
+  title,
+  note,
+  ...tag
+}: {
+  card: DraftCard;
+  title: string;
+  note?: string | null;
+  label: string;
+  tone?: Tint;
+}) {
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <CardPicture card={card} className="h-12 w-12" />
@@ -51,18 +62,39 @@ export function QueuedCard({ card, post }: { card: DraftCard; post: Post | undef
   const fields = post?.fields ?? postFrom(card).content?.fields;
   return (
     <View className="flex-row items-center">
-      <Summary card={card} title={shownOn(card).fullTitle} label="Queued" note={fields && priceText(fields)} />
-      {!post?.unanswered && <Button small variant="plain" label="Take back" onPress={() => takeBack(card.id)} />}
+      <Summary
+        card={card}
+        title={shownOn(card).fullTitle}
+        label="Queued"
+        note={fields && priceText(fields)}
+      />
+      {!post?.unanswered && (
+        <Button small variant="plain" label="Take back" onPress={() => takeBack(card.id)} />
+      )}
     </View>
   );
 }
 
 export function SentCard({ card, sent }: { card: DraftCard; sent: Listing }) {
-  const followed = useApiQuery(api.getListing, { params: { id: sent.id } }, { enabled: sent.status === 'pending_review' });
+  const followed = useApiQuery(
+    api.getListing,
+    { params: { id: sent.id } },
+    { enabled: sent.status === 'pending_review' },
+  );
   const listing = followed.data && followed.data.version >= sent.version ? followed.data : sent;
   return (
-    <Touchable role="link" shrink={1} onPress={() => router.push(`/listings/${sent.id}`)} className="flex-row items-center">
-      <Summary card={card} title={listing.title} {...OUTCOMES[listing.status]} note={listing.status === 'rejected' ? listing.statusReason : priceText(listing)} />
+    <Touchable
+      role="link"
+      shrink={1}
+      onPress={() => router.push(`/listings/${sent.id}`)}
+      className="flex-row items-center"
+    >
+      <Summary
+        card={card}
+        title={listing.title}
+        {...OUTCOMES[listing.status]}
+        note={listing.status === 'rejected' ? listing.statusReason : priceText(listing)}
+      />
       <Icon name="chevron-forward" size={17} tone="faint" />
     </Touchable>
   );

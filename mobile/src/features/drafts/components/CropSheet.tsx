@@ -27,7 +27,17 @@ interface FrameProps {
   onDrag: (grip: Grip, by: { x: number; y: number }) => void;
 }
 
-function Draggable({ onDrag, style, className, children }: { onDrag: (x: number, y: number) => void; style: ViewStyle; className: string; children?: ReactNode }) {
+function Draggable({
+  onDrag,
+  style,
+  className,
+  children,
+}: {
+  onDrag: (x: number, y: number) => void;
+  style: ViewStyle;
+  className: string;
+  children?: ReactNode;
+}) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -46,7 +56,12 @@ function CropFrame({ photo, box, onDrag }: FrameProps) {
   const [aspect, setAspect] = useState(1);
   const width = Math.min(Math.min(screen.width, 560) - 32 - HANDLE, screen.height * 0.42 * aspect);
   const height = width / aspect;
-  const area = { left: box.left * width, top: box.top * height, width: box.width * width, height: box.height * height };
+  const area = {
+    left: box.left * width,
+    top: box.top * height,
+    width: box.width * width,
+    height: box.height * height,
+  };
   const drag = (grip: Grip) => (x: number, y: number) => onDrag(grip, { x: x / width, y: y / height });
   const shade = {
     borderLeftWidth: area.left,
@@ -59,14 +74,23 @@ function CropFrame({ photo, box, onDrag }: FrameProps) {
   return (
     <View className="self-center" style={{ width: width + HANDLE, height: height + HANDLE }}>
       <View style={{ width, height, margin: HANDLE / 2 }}>
-        <Photo photo={photo} size="detail" label="The photo to crop" className="absolute inset-0" onSize={(size) => setAspect(size.width / size.height)} />
+        <Photo
+          photo={photo}
+          size="detail"
+          label="The photo to crop"
+          className="absolute inset-0"
+          onSize={(size) => setAspect(size.width / size.height)}
+        />
         <View className="absolute inset-0 border-scrim" style={shade} />
         <Draggable style={area} className="border-2 border-white" onDrag={drag({ x: 0, y: 0 })} />
       </View>
       {CORNERS.map((grip) => (
         <Draggable
           key={`${grip.x},${grip.y}`}
-          style={{ left: area.left + (grip.x > 0 ? area.width : 0), top: area.top + (grip.y > 0 ? area.height : 0) }}
+          style={{
+            left: area.left + (grip.x > 0 ? area.width : 0),
+            top: area.top + (grip.y > 0 ? area.height : 0),
+          }}
           className="h-11 w-11 items-center justify-center"
           onDrag={drag(grip)}
         >
@@ -104,7 +128,12 @@ export function CropSheet({ card, onClose }: { card: DraftCard; onClose: () => v
       }
     >
       {photos.length > 1 && <Segments label="Photo" options={photos} value={photo} onChange={setPhoto} />}
-      <CropFrame key={photo} photo={photo} box={box} onDrag={(grip, by) => setBox((current) => dragBox(current, grip, by))} />
+      <CropFrame
+        key={photo}
+        photo={photo}
+        box={box}
+        onDrag={(grip, by) => setBox((current) => dragBox(current, grip, by))}
+      />
       <PillRail className="-mx-4">
         {Object.entries(PRESETS).map(([label, preset]) => (
           <Chip key={label} label={label} selected={preset === box} onPress={() => setBox(preset)} />

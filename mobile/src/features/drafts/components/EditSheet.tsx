@@ -13,10 +13,15 @@ interface Props {
   onClose: () => void;
 }
 
-type TextName = 'title' | 'variety' | 'description' | 'price' | 'unit' | 'quantity' | 'ingredients' | 'allergens';
+type TextName =
+  'title' | 'variety' | 'description' | 'price' | 'unit' | 'quantity' | 'ingredients' | 'allergens';
 
 /** Each keystroke is saved on the card, so there is nothing to lose by closing. */
-function CardInput({ card, name, ...input }: { card: DraftCard; name: TextName } & ComponentProps<typeof Input>) {
+function CardInput({
+  card,
+  name,
+  ...input
+}: { card: DraftCard; name: TextName } & ComponentProps<typeof Input>) {
   const { edit } = useBatchActions();
   const problems: Problems = card.checked ? postFrom(card).problems : {};
   return (
@@ -32,15 +37,31 @@ function CardInput({ card, name, ...input }: { card: DraftCard; name: TextName }
 function RecipeInputs({ card }: { card: DraftCard }) {
   return (
     <>
-      <CardInput card={card} name="ingredients" label="Ingredients" multiline hint="Left blank, buyers see “not stated”." />
-      <CardInput card={card} name="allergens" label="Allergens" hint="Such as wheat, eggs, milk or tree nuts." />
+      <CardInput
+        card={card}
+        name="ingredients"
+        label="Ingredients"
+        multiline
+        hint="Left blank, buyers see “not stated”."
+      />
+      <CardInput
+        card={card}
+        name="allergens"
+        label="Allergens"
+        hint="Such as wheat, eggs, milk or tree nuts."
+      />
     </>
   );
 }
 
 export function RecipeSheet({ card, onClose }: Props) {
   return (
-    <Sheet open title="Ingredients and allergens" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      open
+      title="Ingredients and allergens"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <RecipeInputs card={card} />
     </Sheet>
   );
@@ -77,17 +98,42 @@ export function EditSheet({ card, onClose }: Props) {
   return (
     <Sheet open title="Edit draft" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <CardInput card={card} name="title" label="Title" />
-      <CardInput card={card} name="variety" label="Variety" autoCapitalize="words" hint="Optional. It leads the title, and is remembered with its price." />
+      <CardInput
+        card={card}
+        name="variety"
+        label="Variety"
+        autoCapitalize="words"
+        hint="Optional. It leads the title, and is remembered with its price."
+      />
       {shown.varieties.length > 0 && <VarietyChips {...{ card, shown }} />}
       <CardInput card={card} name="description" label="Description" multiline />
-      <Select label="Category" options={CATEGORY_CHOICES} value={shown.categoryId} onChange={(categoryId) => edit(card.id, { categoryId })} />
+      <Select
+        label="Category"
+        options={CATEGORY_CHOICES}
+        value={shown.categoryId}
+        onChange={(categoryId) => edit(card.id, { categoryId })}
+      />
       <View className="flex-row gap-2">
-        {shown.type === 'sell' && <CardInput card={card} name="price" label="Price" prefix="$" inputMode="decimal" className="flex-1" />}
+        {shown.type === 'sell' && (
+          <CardInput
+            card={card}
+            name="price"
+            label="Price"
+            prefix="$"
+            inputMode="decimal"
+            className="flex-1"
+          />
+        )}
         <CardInput card={card} name="unit" label="Unit" autoCapitalize="none" className="flex-1" />
         <CardInput card={card} name="quantity" label="Quantity" inputMode="numeric" className="flex-1" />
       </View>
-      {(shown.asksIngredients || card.edits.ingredients || card.edits.allergens) ? <RecipeInputs card={card} /> : null}
-      <SpotChooser value={card.edits.pickupSpotId} onChange={(pickupSpotId) => edit(card.id, { pickupSpotId })} />
+      {shown.asksIngredients || card.edits.ingredients || card.edits.allergens ? (
+        <RecipeInputs card={card} />
+      ) : null}
+      <SpotChooser
+        value={card.edits.pickupSpotId}
+        onChange={(pickupSpotId) => edit(card.id, { pickupSpotId })}
+      />
       {Boolean(card.draft?.photos.length) && (
         <View className="gap-1">
           <Text variant="label" tone="second">

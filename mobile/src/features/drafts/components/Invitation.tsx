@@ -15,11 +15,18 @@ export function Invitation({ onAdd }: { onAdd: (source: PhotoSource) => unknown 
         </Heading>
       </View>
       <Text variant="callout" tone="second">
-        Add up to {DRAFT_LIMITS.batch} photos of what you grow, bake or make. Each becomes a draft with a title, description and price.
+        Add up to {DRAFT_LIMITS.batch} photos of what you grow, bake or make. Each becomes a draft with a
+        title, description and price.
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button icon="camera" label="Take photos" className="flex-auto" onPress={() => onAdd('camera')} />
-        <Button variant="tinted" icon="images" label="Choose photos" className="flex-auto" onPress={() => onAdd('library')} />
+        <Button
+          variant="tinted"
+          icon="images"
+          label="Choose photos"
+          className="flex-auto"
+          onPress={() => onAdd('library')}
+        />
       </View>
       <View className="gap-1.5">
         <Fact icon="receipt-outline">A screenshot of your shop or price list works too</Fact>

@@ -22,7 +22,9 @@ export function NameSheet({ title = 'What is it?', alternatives = [], onName, on
   const [typed, setTyped] = useState('');
   const ownWords = ListingFields.shape.title.safeParse(typed).data;
   const offered = typed.trim()
-    ? findByLetters(catalogue ?? [], typed).slice(0, MOST_MATCHES).map(namingOf)
+    ? findByLetters(catalogue ?? [], typed)
+        .slice(0, MOST_MATCHES)
+        .map(namingOf)
     : alternatives.map((alternative) => namingFor(alternative, catalogue));
 
   function choose(naming: Naming) {
@@ -45,11 +47,23 @@ export function NameSheet({ title = 'What is it?', alternatives = [], onName, on
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-4">
-        {offered.map(({ item }) => item && (
-          <Row key={item.id} label={item.title} value={categoryOf(item.categoryId).name} onPress={() => choose({ item })} />
-        ))}
+        {offered.map(
+          ({ item }) =>
+            item && (
+              <Row
+                key={item.id}
+                label={item.title}
+                value={categoryOf(item.categoryId).name}
+                onPress={() => choose({ item })}
+              />
+            ),
+        )}
         {ownWords ? (
-          <Row icon="create-outline" label={`Use “${ownWords}”`} onPress={() => choose({ title: ownWords })} />
+          <Row
+            icon="create-outline"
+            label={`Use “${ownWords}”`}
+            onPress={() => choose({ title: ownWords })}
+          />
         ) : (
           offered.length === 0 && (
             <Text variant="callout" tone="second" className="px-4">

@@ -54,7 +54,13 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
               </Heading>
               <Icon name="chevron-down" size={15} tone="faint" />
             </Touchable>
-            <Touchable role="checkbox" aria-label={`Select ${shown.fullTitle}`} aria-checked={ticked} onPress={() => tick(id, !ticked)} className="h-11 w-11 items-center justify-center">
+            <Touchable
+              role="checkbox"
+              aria-label={`Select ${shown.fullTitle}`}
+              aria-checked={ticked}
+              onPress={() => tick(id, !ticked)}
+              className="h-11 w-11 items-center justify-center"
+            >
               <TickMark ticked={ticked} />
             </Touchable>
           </View>
@@ -75,10 +81,22 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
       {faults.length > 0 && <Callout tone="danger" title="Needs fixing" message={faults.join('\n')} />}
 
       <View className="flex-row flex-wrap items-center justify-end">
-        <IconButton icon="ellipsis-horizontal" label="More" tone="second" className="-ml-1" onPress={() => onTool('more')} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More"
+          tone="second"
+          className="-ml-1"
+          onPress={() => onTool('more')}
+        />
         <Button small variant="plain" label="Discard" className="mr-auto" onPress={() => discard(id)} />
         <Button small variant="plain" label="Edit" onPress={() => onTool('edit')} />
-        <Button small label={shown.restock ? 'Restock' : 'Publish'} busy={publishing} className="ml-1" onPress={onPublish} />
+        <Button
+          small
+          label={shown.restock ? 'Restock' : 'Publish'}
+          busy={publishing}
+          className="ml-1"
+          onPress={onPublish}
+        />
       </View>
     </View>
   );

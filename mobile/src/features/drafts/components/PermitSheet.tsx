@@ -29,7 +29,13 @@ function PermitForm({ card, onClose, kept }: Props & { kept: LocalFile | null })
   });
 
   return (
-    <Sheet open title="Permit" onClose={onClose} dirty={formState.isDirty} footer={<Button label="Done" busy={formState.isSubmitting} onPress={save} />}>
+    <Sheet
+      open
+      title="Permit"
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Done" busy={formState.isSubmitting} onPress={save} />}
+    >
       <PermitFields control={control} />
       <FormProblem control={control} />
     </Sheet>

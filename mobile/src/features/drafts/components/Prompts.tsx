@@ -40,8 +40,11 @@ interface Props {
 export function ItemQuestions({ card, shown, onTool, draft }: Props & { draft: AIDraft }) {
   const { move, edit } = useBatchActions();
   const catalogue = useCatalogue();
-  const name = (item: AIDraft['alternatives'][number]) => move(card.id, { kind: 'name', naming: namingFor(item, catalogue) });
-  const alternatives = draft.alternatives.filter(({ itemId }) => !draft.mixedHarvest || itemId !== MIXED_BOX_ITEM_ID);
+  const name = (item: AIDraft['alternatives'][number]) =>
+    move(card.id, { kind: 'name', naming: namingFor(item, catalogue) });
+  const alternatives = draft.alternatives.filter(
+    ({ itemId }) => !draft.mixedHarvest || itemId !== MIXED_BOX_ITEM_ID,
+  );
 
   return (
     <>
@@ -69,7 +72,13 @@ export function VarietyChips({ card, shown }: Omit<Props, 'onTool'>) {
   return (
     <View role="radiogroup" aria-label="Your varieties" className="flex-row flex-wrap gap-x-2">
       {shown.varieties.slice(0, MOST_VARIETIES).map(({ name }) => (
-        <Chip key={name} role="radio" label={name} selected={name === shown.variety} onPress={() => edit(card.id, { variety: name === shown.variety ? '' : name })} />
+        <Chip
+          key={name}
+          role="radio"
+          label={name}
+          selected={name === shown.variety}
+          onPress={() => edit(card.id, { variety: name === shown.variety ? '' : name })}
+        />
       ))}
     </View>
   );
@@ -126,7 +135,14 @@ function Reminder({ icon, text, action, actionName, onPress }: ReminderProps) {
       <Text variant="note" tone="second" numberOfLines={3} className="flex-1">
         {text}
       </Text>
-      <Button small variant="plain" label={action} aria-label={actionName} className="-mr-2" onPress={onPress} />
+      <Button
+        small
+        variant="plain"
+        label={action}
+        aria-label={actionName}
+        className="-mr-2"
+        onPress={onPress}
+      />
     </View>
   );
 }
@@ -149,7 +165,14 @@ export function Reminders({ card, shown, onTool }: Props) {
           onPress={() => onTool('recipe')}
         />
       )}
-      {warnsOfLabel && <Reminder icon="eye-outline" text="A label may show your address" action="Crop" onPress={() => onTool('crop')} />}
+      {warnsOfLabel && (
+        <Reminder
+          icon="eye-outline"
+          text="A label may show your address"
+          action="Crop"
+          onPress={() => onTool('crop')}
+        />
+      )}
       {regulated && (
         <Reminder
           icon="shield-checkmark-outline"

@@ -24,7 +24,9 @@ export function QuickEntryCard({ card, onTool }: { card: DraftCard; onTool: (too
   const [checked, setChecked] = useState(false);
   const rows = card.rows ?? [];
   const count = rows.filter(isFilled).length;
-  const unnamed = rows.findIndex((row) => isFilled(row) && ListingFields.shape.title.safeParse(row.title).error);
+  const unnamed = rows.findIndex(
+    (row) => isFilled(row) && ListingFields.shape.title.safeParse(row.title).error,
+  );
 
   function type(at: number, change: Partial<TypedRow>) {
     const next = rows.map((row, index) => (index === at ? { ...row, ...change } : row));
@@ -39,7 +41,15 @@ export function QuickEntryCard({ card, onTool }: { card: DraftCard; onTool: (too
           Its writing couldn’t be read. Each row becomes a draft, and the picture is not published.
         </Text>
       </View>
-      {picture && <Photo photo={picture} size="detail" fit="contain" label="Your price list" className="h-56 rounded-lg" />}
+      {picture && (
+        <Photo
+          photo={picture}
+          size="detail"
+          fit="contain"
+          label="Your price list"
+          className="h-56 rounded-lg"
+        />
+      )}
       <View className="gap-1.5">
         <View aria-hidden className="flex-row gap-1.5">
           {COLUMNS.map(({ label, width }) => (
@@ -68,7 +78,12 @@ export function QuickEntryCard({ card, onTool }: { card: DraftCard; onTool: (too
           </Text>
         )}
       </View>
-      <Button small label={count ? `Make ${countOf(count, 'draft')}` : 'Make drafts'} disabled={count === 0} onPress={() => (unnamed >= 0 ? setChecked(true) : draftRows(card.id))} />
+      <Button
+        small
+        label={count ? `Make ${countOf(count, 'draft')}` : 'Make drafts'}
+        disabled={count === 0}
+        onPress={() => (unnamed >= 0 ? setChecked(true) : draftRows(card.id))}
+      />
       <View className="-my-1 flex-row justify-between">
         <Button small variant="plain" label="Discard" onPress={() => discard(card.id)} />
         <Button small variant="plain" label="It’s not a price list" onPress={() => onTool('name')} />

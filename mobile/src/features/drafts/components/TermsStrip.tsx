@@ -30,7 +30,14 @@ interface CellProps {
   className: string;
 }
 
-function TypedCell({ label, caption = label, prefix, wrong, className, ...input }: CellProps & TextInputProps & { caption?: string; prefix?: string }) {
+function TypedCell({
+  label,
+  caption = label,
+  prefix,
+  wrong,
+  className,
+  ...input
+}: CellProps & TextInputProps & { caption?: string; prefix?: string }) {
   const [focused, setFocused] = useState(false);
   const look = wrong ? 'bg-danger-tint' : focused ? 'bg-action-tint' : '';
   return (
@@ -97,12 +104,44 @@ export function TermsStrip({ shown, problems, onEdit }: Props) {
   return (
     <View className="gap-1.5">
       <View className="flex-row overflow-hidden rounded-lg bg-recessed">
-        <ChoiceCell label="Type" text={SHORT_TYPES[type] ?? type} value={type} options={TYPES} className="flex-[9]" onChange={(next) => onEdit({ type: next })} />
+        <ChoiceCell
+          label="Type"
+          text={SHORT_TYPES[type] ?? type}
+          value={type}
+          options={TYPES}
+          className="flex-[9]"
+          onChange={(next) => onEdit({ type: next })}
+        />
         {type === 'sell' && (
-          <TypedCell label="Price" prefix="$" inputMode="decimal" value={price} wrong={Boolean(problems.priceCents)} className={`flex-[11] ${ruled}`} onChangeText={(text) => onEdit({ price: text })} />
+          <TypedCell
+            label="Price"
+            prefix="$"
+            inputMode="decimal"
+            value={price}
+            wrong={Boolean(problems.priceCents)}
+            className={`flex-[11] ${ruled}`}
+            onChangeText={(text) => onEdit({ price: text })}
+          />
         )}
-        <ChoiceCell label="Unit" text={unit} value={unit} options={unitChoices.map((value) => ({ value, label: value }))} wrong={Boolean(problems.unit)} className={`flex-[13] ${ruled}`} onChange={(next) => onEdit({ unit: next })} />
-        <TypedCell label="Quantity" caption="Qty" placeholder="—" inputMode="numeric" value={quantity} wrong={Boolean(problems.quantity)} className={`flex-[8] ${ruled}`} onChangeText={(text) => onEdit({ quantity: text })} />
+        <ChoiceCell
+          label="Unit"
+          text={unit}
+          value={unit}
+          options={unitChoices.map((value) => ({ value, label: value }))}
+          wrong={Boolean(problems.unit)}
+          className={`flex-[13] ${ruled}`}
+          onChange={(next) => onEdit({ unit: next })}
+        />
+        <TypedCell
+          label="Quantity"
+          caption="Qty"
+          placeholder="—"
+          inputMode="numeric"
+          value={quantity}
+          wrong={Boolean(problems.quantity)}
+          className={`flex-[8] ${ruled}`}
+          onChangeText={(text) => onEdit({ quantity: text })}
+        />
       </View>
       {type === 'sell' && priceNote ? (
         <Text variant="caption" tone="second" className="px-1">

@@ -25,21 +25,36 @@ const SETBACKS: Record<string, string> = {
 
 function DiscardButton({ card }: Pick<Props, 'card'>) {
   const { discard } = useBatchActions();
-  return <IconButton icon="trash-outline" label="Discard" tone="second" className="-mr-2 -mt-2" onPress={() => discard(card.id)} />;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label="Discard"
+      tone="second"
+      className="-mr-2 -mt-2"
+      onPress={() => discard(card.id)}
+    />
+  );
 }
 
 export function WorkingCard({ card, onTool }: Props) {
   const spinner = usePalette().faint;
   const kind = card.todo[0]?.kind ?? 'draft';
   const waiting = !useOnline() && kind !== 'shrink';
-  const note = card.setback && !waiting ? (SETBACKS[card.setback] ?? 'Trying again shortly') : card.file && 'Saved on this device';
+  const note =
+    card.setback && !waiting
+      ? (SETBACKS[card.setback] ?? 'Trying again shortly')
+      : card.file && 'Saved on this device';
 
   return (
     <View className="flex-row gap-3">
       <CardPicture card={card} className="h-[84px] w-[84px]" />
       <View className="flex-1 items-start">
         <View className="flex-row items-center gap-2">
-          {waiting ? <Icon name="cloud-offline-outline" size={19} tone="faint" /> : <ActivityIndicator aria-hidden color={spinner} />}
+          {waiting ? (
+            <Icon name="cloud-offline-outline" size={19} tone="faint" />
+          ) : (
+            <ActivityIndicator aria-hidden color={spinner} />
+          )}
           <Text strong variant="callout" className="shrink">
             {waiting ? 'Waiting for signal' : (DOING[kind] ?? 'Drafting…')}
           </Text>
@@ -47,7 +62,15 @@ export function WorkingCard({ card, onTool }: Props) {
         <Text variant="note" tone="second">
           {note}
         </Text>
-        {kind !== 'read-list' && <Button small variant="plain" label="Write it myself" className="-ml-3" onPress={() => onTool('name')} />}
+        {kind !== 'read-list' && (
+          <Button
+            small
+            variant="plain"
+            label="Write it myself"
+            className="-ml-3"
+            onPress={() => onTool('name')}
+          />
+        )}
       </View>
       <DiscardButton card={card} />
     </View>
@@ -71,14 +94,33 @@ export function FailedCard({ card, onTool }: Props) {
             </Text>
           ) : null}
           {photoKey && !seenAsList ? (
-            <Button small variant="plain" label="This is a price list" className="-ml-3 -mr-8" onPress={() => move(id, { kind: 'read-list' })} />
+            <Button
+              small
+              variant="plain"
+              label="This is a price list"
+              className="-ml-3 -mr-8"
+              onPress={() => move(id, { kind: 'read-list' })}
+            />
           ) : null}
         </View>
         <DiscardButton card={card} />
       </View>
       <View className="flex-row gap-2">
-        <Button small variant="secondary" icon="refresh" label="Retry" className="flex-auto" onPress={() => move(id, { kind: 'retry' })} />
-        <Button small variant="tinted" label="Write it myself" className="flex-auto" onPress={() => (seenAsList ? setRows(id, [BLANK_ROW]) : onTool('name'))} />
+        <Button
+          small
+          variant="secondary"
+          icon="refresh"
+          label="Retry"
+          className="flex-auto"
+          onPress={() => move(id, { kind: 'retry' })}
+        />
+        <Button
+          small
+          variant="tinted"
+          label="Write it myself"
+          className="flex-auto"
+          onPress={() => (seenAsList ? setRows(id, [BLANK_ROW]) : onTool('name'))}
+        />
       </View>
     </View>
   );

@@ -13,9 +13,11 @@ import { CardPicture } from './CardPicture';
 import { Question } from './Prompts';
 
 const photoCount = (cards: DraftCard[]) => new Set(cards.flatMap(({ draft }) => draft?.photos ?? [])).size;
-const fitOneListing = (cards: DraftCard[]) => Math.max(cards.length, photoCount(cards)) <= DRAFT_LIMITS.merged;
+const fitOneListing = (cards: DraftCard[]) =>
+  Math.max(cards.length, photoCount(cards)) <= DRAFT_LIMITS.merged;
 
-const looksLike = (a: DraftCard, b: DraftCard) => Boolean(b.draft && a.draft?.likeDraftIds.includes(b.draft.id));
+const looksLike = (a: DraftCard, b: DraftCard) =>
+  Boolean(b.draft && a.draft?.likeDraftIds.includes(b.draft.id));
 
 /** The later of two like cards offers to join the earlier. */
 export function earlierLookAlike(card: DraftCard, cards: DraftCard[]) {
@@ -37,7 +39,12 @@ export function MergeQuestion({ card, into }: { card: DraftCard; into: DraftCard
       <CardPicture card={into} className="mt-1 h-14 w-14" />
       <View className="flex-1">
         <Question text={`Same ${shownOn(into).fullTitle.toLowerCase()} as this photo?`}>
-          <Chip icon="git-merge-outline" label={save.isPending ? 'Merging…' : 'Merge'} disabled={save.isPending} onPress={() => save.mutate()} />
+          <Chip
+            icon="git-merge-outline"
+            label={save.isPending ? 'Merging…' : 'Merge'}
+            disabled={save.isPending}
+            onPress={() => save.mutate()}
+          />
           <Chip label="Keep apart" onPress={() => edit(card.id, { keptApart: true })} />
         </Question>
       </View>
@@ -60,12 +67,19 @@ export function MergeSheet({ card, onClose }: { card: DraftCard; onClose: () => 
       footer={
         <>
           {save.error && <Callout tone="danger" message={save.error.message} />}
-          <Button label={chosen.length ? `Merge ${countOf(chosen.length + 1, 'card')}` : 'Merge'} disabled={chosen.length === 0} busy={save.isPending} onPress={() => save.mutate()} />
+          <Button
+            label={chosen.length ? `Merge ${countOf(chosen.length + 1, 'card')}` : 'Merge'}
+            disabled={chosen.length === 0}
+            busy={save.isPending}
+            onPress={() => save.mutate()}
+          />
         </>
       }
     >
       <Text variant="callout" tone="second">
-        {others.length ? `Their photos join this listing, up to ${DRAFT_LIMITS.merged} in all.` : 'There is no other open draft to merge.'}
+        {others.length
+          ? `Their photos join this listing, up to ${DRAFT_LIMITS.merged} in all.`
+          : 'There is no other open draft to merge.'}
       </Text>
       {others.map((other) => {
         const ticked = chosen.includes(other);
@@ -77,7 +91,9 @@ export function MergeSheet({ card, onClose }: { card: DraftCard; onClose: () => 
               className="flex-1"
               value={ticked}
               disabled={!ticked && !fitOneListing([card, ...chosen, other])}
-              onChange={() => setChosenIds(ticked ? chosenIds.filter((id) => id !== other.id) : [...chosenIds, other.id])}
+              onChange={() =>
+                setChosenIds(ticked ? chosenIds.filter((id) => id !== other.id) : [...chosenIds, other.id])
+              }
             />
           </View>
         );
