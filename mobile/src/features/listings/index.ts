@@ -14,3 +14,5 @@ export { PermitFields } from './post/PermitFields';
 export { BLANK_POST, PostRules } from './post/post-values';
 export { PostPage } from './post/PostPage';
 export { forgetUnfinishedPost } from './post/unfinished-post';
+export { HeroFrame } from './detail/HeroFrame';
+export { OwnerBar, useExpiresSoon } from './detail/OwnerTools';

@@ -14,3 +14,4 @@ export { unreadMessagesWanted, type DigestLine } from './digest-lines';
 export { refreshInboxes } from './inbox';
 export { sendNotice, type Notice } from './notices';
 export { inQueryRange, providesUpdates, type UpdateSource } from './sources';
+export { notices } from './tables';

@@ -1,4 +1,3 @@
-import type { Listing } from '@market/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -10,26 +9,26 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, shareLink } from '@/lib';
 import { ActionBar, COLUMN, COLUMN_WIDTH, IconButton, Text } from '@/ui';
-import { ListingCover } from '../components/badges';
-import { Gallery } from './Gallery';
 
 const HEADER = { height: 52, fadesOver: 72 };
 const PARALLAX = 0.4;
 
-/** The photos, with the content sliding over them, under a header that fades in. */
-export function HeroFrame({
-  listing,
-  footer,
-  children,
-}: {
-  listing: Listing;
+interface Props {
+  title: string;
+  /** The route that Share links to. With none, there is no Share. */
+  sharePath?: string;
+  /** A low hero, for when there is no photo. */
+  low?: boolean;
+  hero: (size: { width: number; height: number }) => ReactNode;
   footer: ReactNode;
   children: ReactNode;
-}) {
+}
+
+/** A picture, with the content sliding over it, under a header that fades in. */
+export function HeroFrame({ title, sharePath, low, hero, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const hasPhotos = listing.photos.length > 0;
-  const height = hasPhotos ? Math.min(420, Math.max(300, width * 0.86)) : top + 170;
+  const height = low ? top + 170 : Math.min(420, Math.max(300, width * 0.86));
   const fadeFrom = height - top - HEADER.height - HEADER.fadesOver;
   const drift = useReducedMotion() ? 0 : PARALLAX;
 
@@ -56,17 +55,17 @@ export function HeroFrame({
               style={{ paddingTop: top }}
             >
               <Text strong numberOfLines={1} className="text-center">
-                {listing.title}
+                {title}
               </Text>
             </View>
           </Animated.View>
           <IconButton onPhoto icon="chevron-back" label="Back" onPress={() => goBack()} />
-          {listing.status === 'active' && (
+          {sharePath && (
             <IconButton
               onPhoto
               icon="share-outline"
               label="Share"
-              onPress={() => shareLink(listing.title, `/listings/${listing.id}`)}
+              onPress={() => shareLink(title, sharePath)}
             />
           )}
         </View>
@@ -76,11 +75,7 @@ export function HeroFrame({
           contentContainerStyle={{ flexGrow: 1 }}
         >
           <Animated.View style={[{ height }, parallax]}>
-            {hasPhotos ? (
-              <Gallery {...{ listing, width, height }} />
-            ) : (
-              <ListingCover listing={listing} className="flex-1" />
-            )}
+            {hero({ width, height })}
           </Animated.View>
           <View
             className="-mt-5 grow gap-6 rounded-t-2xl bg-page px-4 pt-6"

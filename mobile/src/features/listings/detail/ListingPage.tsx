@@ -5,9 +5,10 @@ import { cachedItems, useApiQuery } from '@/api';
 import { useAccount } from '@/auth';
 import { showMiles, timeAgo } from '@/lib';
 import { Avatar, blockingProblem, Fact, Heading, QueryView, Row, RowGroup, Screen, Text } from '@/ui';
-import { Price, StatusTag, TypeBadge } from '../components/badges';
+import { ListingCover, Price, StatusTag, TypeBadge } from '../components/badges';
 import { ListingSkeletons } from '../components/ListingCard';
 import { ListingText } from '../components/ListingText';
+import { Gallery } from './Gallery';
 import { HeroFrame } from './HeroFrame';
 import { OwnerBar, OwnerRows, StatusNote } from './OwnerTools';
 
@@ -76,7 +77,12 @@ export function ListingPage({ id, actions, safety, appeal }: Props) {
 
   return (
     <HeroFrame
-      listing={listing}
+      title={listing.title}
+      sharePath={status === 'active' ? `/listings/${id}` : undefined}
+      low={listing.photos.length === 0}
+      hero={(size) =>
+        listing.photos.length > 0 ? <Gallery listing={listing} {...size} /> : <ListingCover listing={listing} className="flex-1" />
+      }
       footer={own ? status !== 'removed' && <OwnerBar listing={listing} /> : visitor && visitorBar}
     >
       {own && <StatusNote listing={listing}>{appeal(listing)}</StatusNote>}

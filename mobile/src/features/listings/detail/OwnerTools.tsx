@@ -10,6 +10,7 @@ import {
   Button,
   Callout,
   FormProblem,
+  IconButton,
   NumberField,
   Row,
   RowGroup,
@@ -27,16 +28,21 @@ const MEANINGS: Partial<Record<ListingStatus, string>> = {
   removed: 'Neighbors can no longer see it.',
 };
 
+export function useExpiresSoon({ status, expiresAt }: Listing) {
+  const [now] = useState(Date.now);
+  return status === 'active' && differenceInHours(expiresAt ?? now, now) < LISTING_LIMITS.expiringSoonDays * 24;
+}
+
 export function StatusNote({
-  listing: { status, statusReason, expiresAt },
+  listing,
   children,
 }: {
   listing: Listing;
   children: ReactNode;
 }) {
-  const [now] = useState(Date.now);
+  const { status, statusReason, expiresAt } = listing;
+  const soon = useExpiresSoon(listing);
   if (status === 'active') {
-    const soon = expiresAt && differenceInHours(expiresAt, now) < LISTING_LIMITS.expiringSoonDays * 24;
     return (
       <Callout
         tone={soon ? 'warning' : 'success'}
@@ -88,53 +94,50 @@ function RestockSheet({ listing, onClose }: { listing: Listing; onClose: () => v
   );
 }
 
-export function OwnerBar({ listing }: { listing: Listing }) {
-  const { id, status, type } = listing;
+/** `compact` is for a row in a list, where there is no page to hold Renew and Delete. */
+export function OwnerBar({ listing, compact }: { listing: Listing; compact?: boolean }) {
+  const { id, status, type, title } = listing;
   const [restocking, setRestocking] = useState(false);
   const sellOut = useApiMutation(api.updateListing, listingWrite('Taken off offer'));
   const renew = useApiMutation(api.renewListing, listingWrite('Renewed'));
+  const confirmDelete = useDeleteAfterAsking(id);
+  const renews = useExpiresSoon(listing) && compact;
+  const main = { small: compact, variant: compact ? 'tinted' : 'primary', className: 'shrink grow' } as const;
   return (
-    <View className="flex-row gap-2">
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label={status === 'rejected' ? 'Edit and resubmit' : 'Edit'}
-        className="grow"
-        onPress={() => router.push(`/listings/${id}/edit`)}
-      />
+    <View className="shrink grow flex-row gap-2">
+      {status !== 'removed' && (
+        <Button
+          small={compact}
+          variant="secondary"
+          icon={compact ? undefined : 'create-outline'}
+          label={status === 'rejected' ? 'Edit and resubmit' : 'Edit'}
+          className="grow"
+          onPress={() => router.push(`/listings/${id}/edit`)}
+        />
+      )}
       {status === 'active' && (
         <Button
+          {...main}
           label={type === 'sell' ? 'Mark sold out' : 'Mark as gone'}
-          className="shrink grow"
           busy={sellOut.isPending}
           onPress={() => sellOut.mutate({ params: { id }, body: { status: 'sold_out' } })}
         />
       )}
-      {status === 'sold_out' && (
-        <Button label="Restock" className="grow" onPress={() => setRestocking(true)} />
+      {status === 'sold_out' && <Button {...main} label="Restock" onPress={() => setRestocking(true)} />}
+      {(status === 'expired' || renews) && (
+        <Button {...main} className="grow" label="Renew" busy={renew.isPending} onPress={() => renew.mutate({ params: { id } })} />
       )}
-      {status === 'expired' && (
-        <Button
-          label="Renew"
-          className="grow"
-          busy={renew.isPending}
-          onPress={() => renew.mutate({ params: { id } })}
-        />
+      {compact && (
+        <IconButton icon="trash-outline" tone="danger" label={`Delete ${title}`} className="ml-auto" onPress={confirmDelete} />
       )}
       {restocking && <RestockSheet listing={listing} onClose={() => setRestocking(false)} />}
     </View>
   );
 }
 
-export function OwnerRows({ listing: { id, status } }: { listing: Listing }) {
-  const renew = useApiMutation(api.renewListing, listingWrite('Renewed'));
-  const remove = useApiMutation(api.deleteListing, {
-    success: 'Listing deleted',
-    invalidates: LISTING_READS,
-    onSuccess: () => goBack('/market'),
-  });
-
-  async function confirmDelete() {
+function useDeleteAfterAsking(id: string, onSuccess?: () => void) {
+  const remove = useApiMutation(api.deleteListing, { success: 'Listing deleted', invalidates: LISTING_READS, onSuccess });
+  return async () => {
     const question = {
       title: 'Delete this listing?',
       message: 'Open requests for it will end. This cannot be undone.',
@@ -142,7 +145,12 @@ export function OwnerRows({ listing: { id, status } }: { listing: Listing }) {
       destructive: true,
     };
     if (await askToConfirm(question)) remove.mutate({ params: { id } });
-  }
+  };
+}
+
+export function OwnerRows({ listing: { id, status } }: { listing: Listing }) {
+  const renew = useApiMutation(api.renewListing, listingWrite('Renewed'));
+  const confirmDelete = useDeleteAfterAsking(id, () => goBack('/market'));
 
   return (
     <RowGroup>

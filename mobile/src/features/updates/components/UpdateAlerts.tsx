@@ -1,14 +1,16 @@
 import { api, MARKET_UPDATE_KINDS } from '@market/contract';
-import { useEffect, useEffectEvent } from 'react';
-import { invalidate, useApiQuery } from '@/api';
-import { LISTING_READS } from '@/features/listings';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { invalidate, keyOf, queryClient, useApiQuery } from '@/api';
+import { FOLLOWING_READS } from '@/features/following';
 import { pushService } from '@/notifications';
 import { useOnConnect, useServerEvent } from '@/socket';
 import { alertOnce, isUpdateAlert } from '../alerting';
 import { INBOX_READS } from '../reads';
 import { useMarkRead } from '../use-mark-read';
 
-const MARKET_READS = [...LISTING_READS, api.listFollowedDrops, api.getDrop];
+const BATCH_MS = 8000;
+const MARKET_READS = [...FOLLOWING_READS, api.getMarket, api.listMarketListings, api.listMarketDrops, api.getDrop, api.getListing, api.getRestockAlert];
 
 /** Raises alerts as updates arrive and, on each connection, for the unread ones that this device missed. */
 export function UpdateAlerts() {
@@ -16,28 +18,30 @@ export function UpdateAlerts() {
   useApiQuery(api.getAlertSettings);
   const markRead = useMarkRead();
 
-  async function catchUp() {
-    // Never the cached reply: another device may have read those since.
-    const { data, isError } = await unread.refetch();
-    if (data && !isError) await alertOnce(data.alerts);
-  }
+  // Never from a cached reply: another device may have read those since.
+  const [mountedAt] = useState(Date.now);
+  const fetched = unread.dataUpdatedAt >= mountedAt ? unread.data : undefined;
+  useEffect(() => void (fetched && alertOnce(fetched.alerts)), [fetched]);
 
   useOnConnect(async () => {
+    // A read that began before the connection could miss what came between the two.
+    await queryClient.cancelQueries({ queryKey: keyOf(api.getUnreadUpdates) });
     await invalidate(api.getAlertSettings);
-    await Promise.all([
-      catchUp(),
-      invalidate(api.listUpdates, api.listFollowedMarkets, api.listFollowedListings, api.listFollowedDrops),
-    ]);
+    await invalidate(...INBOX_READS, ...FOLLOWING_READS);
   });
+
+  // The rest of a seller's batch joins its update silently, so the screens look again.
+  const lookAgain = useDebouncedCallback(() => invalidate(api.listUpdates, api.listUpdateListings, ...MARKET_READS), BATCH_MS);
 
   useServerEvent('update.new', (alert) => {
     const fromMarket = MARKET_UPDATE_KINDS.some((kind) => kind === alert.kind);
     void invalidate(...INBOX_READS, ...(fromMarket ? MARKET_READS : []));
+    if (fromMarket) void lookAgain();
     return alertOnce([alert]);
   });
 
   useServerEvent('update.changed', () =>
-    invalidate(...INBOX_READS, api.getAlertSettings, api.listFollowedDrops, api.listFollowedMarkets),
+    invalidate(...INBOX_READS, api.getAlertSettings, api.listFollowedMarkets, api.listFollowedDrops),
   );
 
   const onOpen = useEffectEvent((id: string) => isUpdateAlert(id) && markRead([id]));

@@ -1,0 +1,1 @@
+export { FindMarketsPage as default } from '@/features/following';

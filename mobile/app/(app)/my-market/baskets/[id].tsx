@@ -1,0 +1,1 @@
+export { BasketEditorPage as default } from '@/features/markets';

@@ -1,0 +1,1 @@
+export { BasketsPage as default } from '@/features/markets';

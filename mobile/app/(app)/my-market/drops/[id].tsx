@@ -1,0 +1,1 @@
+export { DropEditorPage as default } from '@/features/markets';

@@ -1,0 +1,1 @@
+export { DropsPage as default } from '@/features/markets';

@@ -1,0 +1,1 @@
+export { OwnListingsPage as default } from '@/features/markets';

@@ -1,0 +1,1 @@
+export { SpotsPage as default } from '@/features/markets';

@@ -1,0 +1,16 @@
+export { BasketEditorPage } from './baskets/BasketEditorPage';
+export { BasketsPage } from './baskets/BasketsPage';
+export { MarketCover } from './components/MarketCover';
+export { DropCard } from './drops/DropCard';
+export { DropEditorPage } from './drops/DropEditorPage';
+export { DropPage } from './drops/DropPage';
+export { DropsPage } from './drops/DropsPage';
+export { MyMarketPage } from './own/MyMarketPage';
+export { OwnListingsPage } from './own/OwnListingsPage';
+export { StoryPage } from './own/StoryPage';
+export { MarketPage } from './page/MarketPage';
+export { SharePage } from './share/SharePage';
+export { SpotPage } from './spots/SpotPage';
+export { SpotsPage } from './spots/SpotsPage';
+export { useMinute } from './use-minute';
+export { shortPickup } from './wording';
