@@ -11,7 +11,9 @@ export default function MarketDetail() {
       id={id}
       follow={(market) => <FollowBar market={market} />}
       order={(market, basket) => <OrderAction marketId={market.id} basketId={basket?.id} />}
-      safety={({ owner }) => <SafetyLinks targetType="market" targetId={id} userId={owner.id} userName={owner.displayName} />}
+      safety={({ owner }) => (
+        <SafetyLinks targetType="market" targetId={id} userId={owner.id} userName={owner.displayName} />
+      )}
     />
   );
 }

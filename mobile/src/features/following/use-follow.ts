@@ -22,7 +22,9 @@ export function useFollow(marketId: string, saved: Level) {
     mutationKey,
     scope: { id: mutationKey.join() },
     mutationFn: (level: Level) =>
-      level ? callApi(api.followMarket, { params, body: { level } }) : callApi(api.unfollowMarket, { params }),
+      level
+        ? callApi(api.followMarket, { params, body: { level } })
+        : callApi(api.unfollowMarket, { params }),
     onError: notifyProblem,
     onSuccess(market) {
       setCached(api.getMarket, { params }, market);

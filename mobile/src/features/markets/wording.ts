@@ -1,4 +1,11 @@
-import { showDollars, showHour, showPickupDay, wallClockAt, type Market, type MarketSummary } from '@market/contract';
+import {
+  showDollars,
+  showHour,
+  showPickupDay,
+  wallClockAt,
+  type Market,
+  type MarketSummary,
+} from '@market/contract';
 import { countOf } from '@/lib';
 
 export const deliveryText = ({ deliveryRadiusMi, deliveryFeeCents }: Market) =>
@@ -11,5 +18,7 @@ export function shortPickup({ paused, nextPickup }: MarketSummary, now: Date) {
   const { start, end, timeZone } = nextPickup;
   const hourOf = (moment: string) => showHour(wallClockAt(moment, timeZone).time);
   if (new Date(end) <= now) return 'Closed now';
-  return new Date(start) <= now ? `Open until ${hourOf(end)}` : `${showPickupDay(start, timeZone, now)}, ${hourOf(start)}`;
+  return new Date(start) <= now
+    ? `Open until ${hourOf(end)}`
+    : `${showPickupDay(start, timeZone, now)}, ${hourOf(start)}`;
 }

@@ -29,7 +29,11 @@ export function FollowButton({ level, onChange, marketName }: ButtonProps) {
 }
 
 /** For the Market Page. Opening that page also counts as seeing what is new there. */
-export function FollowBar({ market: { id, name, following, followerCount, followLevel } }: { market: Market }) {
+export function FollowBar({
+  market: { id, name, following, followerCount, followLevel },
+}: {
+  market: Market;
+}) {
   const [level, setLevel] = useFollow(id, followLevel);
   const [choosing, setChoosing] = useState(false);
   useEffect(() => void (following && markSeenQuietly({ marketIds: [id] })), [id, following]);
@@ -45,10 +49,21 @@ export function FollowBar({ market: { id, name, following, followerCount, follow
         </Text>
       </View>
       {level && (
-        <IconButton icon={LEVELS[level].icon} tone="action" label={`Updates: ${LEVELS[level].label}`} onPress={() => setChoosing(true)} />
+        <IconButton
+          icon={LEVELS[level].icon}
+          tone="action"
+          label={`Updates: ${LEVELS[level].label}`}
+          onPress={() => setChoosing(true)}
+        />
       )}
       <FollowButton level={level} onChange={setLevel} />
-      <LevelSheet marketName={name} open={choosing} onClose={() => setChoosing(false)} level={level} onChange={setLevel} />
+      <LevelSheet
+        marketName={name}
+        open={choosing}
+        onClose={() => setChoosing(false)}
+        level={level}
+        onChange={setLevel}
+      />
     </View>
   );
 }

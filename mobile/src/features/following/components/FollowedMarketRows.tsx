@@ -17,9 +17,24 @@ function FollowedRow({ market }: { market: FollowedMarket }) {
         label={market.name}
         detail={label}
         href={`/markets/${market.id}`}
-        trailing={<IconButton icon={icon} tone="action" label={`Updates from ${market.name}: ${label}`} onPress={() => setChoosing(true)} />}
+        trailing={
+          <IconButton
+            icon={icon}
+            tone="action"
+            label={`Updates from ${market.name}: ${label}`}
+            onPress={() => setChoosing(true)}
+          />
+        }
       />
-      {choosing && <LevelSheet open marketName={market.name} onClose={() => setChoosing(false)} level={level} onChange={setLevel} />}
+      {choosing && (
+        <LevelSheet
+          open
+          marketName={market.name}
+          onClose={() => setChoosing(false)}
+          level={level}
+          onChange={setLevel}
+        />
+      )}
     </>
   );
 }

@@ -30,7 +30,13 @@ function FollowedDrops() {
         <DropCard named key={drop.id} drop={drop} />
       ))}
       {more && (
-        <Button small variant="secondary" label="More Drops" busy={drops.isFetchingNextPage} onPress={() => (all ? drops.fetchNextPage() : setAll(true))} />
+        <Button
+          small
+          variant="secondary"
+          label="More Drops"
+          busy={drops.isFetchingNextPage}
+          onPress={() => (all ? drops.fetchNextPage() : setAll(true))}
+        />
       )}
     </Section>
   );
@@ -40,7 +46,12 @@ function UnseenHeading({ through }: { through: string | null }) {
   return (
     <View className="-mr-3 flex-row items-center justify-between pb-1">
       <Heading className="shrink">New for you</Heading>
-      <Button small variant="plain" label="Mark all seen" onPress={() => markSeen({ through: through ?? undefined }).catch(notifyProblem)} />
+      <Button
+        small
+        variant="plain"
+        label="Mark all seen"
+        onPress={() => markSeen({ through: through ?? undefined }).catch(notifyProblem)}
+      />
     </View>
   );
 }
@@ -63,11 +74,22 @@ function FollowedGoods({ markets }: { markets: FollowedMarket[] }) {
       renderItem={(listing, index) => (
         <View>
           {index === 0 && listing.unseen && <UnseenHeading through={listing.publishedAt} />}
-          {index === firstSeen && <Heading className="pb-3 pt-2">{index > 0 ? 'Also available' : 'Available now'}</Heading>}
-          <ListingRow listing={listing} note={`${listing.marketName} · ${timeAgo(listing.publishedAt ?? listing.createdAt)}`} />
+          {index === firstSeen && (
+            <Heading className="pb-3 pt-2">{index > 0 ? 'Also available' : 'Available now'}</Heading>
+          )}
+          <ListingRow
+            listing={listing}
+            note={`${listing.marketName} · ${timeAgo(listing.publishedAt ?? listing.createdAt)}`}
+          />
         </View>
       )}
-      empty={<EmptyView icon="basket-outline" title="Nothing on offer right now" message="What your Markets post next will show here and in Updates." />}
+      empty={
+        <EmptyView
+          icon="basket-outline"
+          title="Nothing on offer right now"
+          message="What your Markets post next will show here and in Updates."
+        />
+      }
     />
   );
 }

@@ -2,9 +2,17 @@ import { FOLLOW_LEVELS, type FollowLevel } from '@market/contract';
 import { Button, OptionSheet } from '@/ui';
 
 export const LEVELS = {
-  everything: { label: 'Everything', icon: 'notifications-outline', detail: 'New listings, restocks and Drops, bundled' },
+  everything: {
+    label: 'Everything',
+    icon: 'notifications-outline',
+    detail: 'New listings, restocks and Drops, bundled',
+  },
   drops: { label: 'Drops only', icon: 'flash-outline', detail: 'When a Drop is announced, opens or changes' },
-  muted: { label: 'Muted', icon: 'notifications-off-outline', detail: 'No updates. It stays in your Following view' },
+  muted: {
+    label: 'Muted',
+    icon: 'notifications-off-outline',
+    detail: 'No updates. It stays in your Following view',
+  },
 } as const;
 
 const OPTIONS = FOLLOW_LEVELS.map((value) => ({ value, ...LEVELS[value] }));

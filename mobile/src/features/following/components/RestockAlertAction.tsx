@@ -19,18 +19,32 @@ function RestockAlertButton({ id }: { id: string }) {
       ask.mutate(input);
       void pushService.register();
     };
-    return <Button icon="notifications-outline" label="Tell me when it's back" busy={ask.isPending} onPress={onPress} />;
+    return (
+      <Button
+        icon="notifications-outline"
+        label="Tell me when it's back"
+        busy={ask.isPending}
+        onPress={onPress}
+      />
+    );
   }
   return (
     <>
       <Text variant="note" tone="second" aria-live="polite" className="text-center">
         You will get one update when this is back.
       </Text>
-      <Button variant="secondary" label="Stop waiting" busy={cancel.isPending} onPress={() => cancel.mutate(input)} />
+      <Button
+        variant="secondary"
+        label="Stop waiting"
+        busy={cancel.isPending}
+        onPress={() => cancel.mutate(input)}
+      />
     </>
   );
 }
 
 export function RestockAlertAction({ listing }: { listing: Listing }) {
-  return listing.status === 'sold_out' && listing.type !== 'wanted' ? <RestockAlertButton id={listing.id} /> : null;
+  return listing.status === 'sold_out' && listing.type !== 'wanted' ? (
+    <RestockAlertButton id={listing.id} />
+  ) : null;
 }

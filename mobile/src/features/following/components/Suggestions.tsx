@@ -14,7 +14,12 @@ function Suggestion({ market }: { market: SuggestedMarket }) {
   const [level, setLevel] = useFollow(id, followed?.followLevel ?? null);
   return (
     <Card flush className="flex-row items-center gap-2 pr-3">
-      <Touchable role="link" shrink={0.985} onPress={() => router.push(`/markets/${id}`)} className="flex-1 flex-row items-center gap-3 p-3 pr-0">
+      <Touchable
+        role="link"
+        shrink={0.985}
+        onPress={() => router.push(`/markets/${id}`)}
+        className="flex-1 flex-row items-center gap-3 p-3 pr-0"
+      >
         <MarketCover market={market} className="h-14 w-14 rounded-lg" />
         <View className="flex-1">
           <Text strong variant="callout" numberOfLines={2}>
@@ -39,7 +44,12 @@ export function Suggestions() {
     <View className="gap-3">
       <QueryView
         query={suggestions}
-        empty={<Text tone="second">No other Market within 50 miles has anything on offer yet. Every listing in Browse leads to its Market.</Text>}
+        empty={
+          <Text tone="second">
+            No other Market within 50 miles has anything on offer yet. Every listing in Browse leads to its
+            Market.
+          </Text>
+        }
       >
         {({ items }) => items.map((market) => <Suggestion key={market.id} market={market} />)}
       </QueryView>

@@ -74,9 +74,7 @@ export function HeroFrame({ title, sharePath, low, hero, footer, children }: Pro
           scrollEventThrottle={16}
           contentContainerStyle={{ flexGrow: 1 }}
         >
-          <Animated.View style={[{ height }, parallax]}>
-            {hero({ width, height })}
-          </Animated.View>
+          <Animated.View style={[{ height }, parallax]}>{hero({ width, height })}</Animated.View>
           <View
             className="-mt-5 grow gap-6 rounded-t-2xl bg-page px-4 pt-6"
             style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}

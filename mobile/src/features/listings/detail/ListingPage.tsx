@@ -81,7 +81,11 @@ export function ListingPage({ id, actions, safety, appeal }: Props) {
       sharePath={status === 'active' ? `/listings/${id}` : undefined}
       low={listing.photos.length === 0}
       hero={(size) =>
-        listing.photos.length > 0 ? <Gallery listing={listing} {...size} /> : <ListingCover listing={listing} className="flex-1" />
+        listing.photos.length > 0 ? (
+          <Gallery listing={listing} {...size} />
+        ) : (
+          <ListingCover listing={listing} className="flex-1" />
+        )
       }
       footer={own ? status !== 'removed' && <OwnerBar listing={listing} /> : visitor && visitorBar}
     >

@@ -30,16 +30,12 @@ const MEANINGS: Partial<Record<ListingStatus, string>> = {
 
 export function useExpiresSoon({ status, expiresAt }: Listing) {
   const [now] = useState(Date.now);
-  return status === 'active' && differenceInHours(expiresAt ?? now, now) < LISTING_LIMITS.expiringSoonDays * 24;
+  return (
+    status === 'active' && differenceInHours(expiresAt ?? now, now) < LISTING_LIMITS.expiringSoonDays * 24
+  );
 }
 
-export function StatusNote({
-  listing,
-  children,
-}: {
-  listing: Listing;
-  children: ReactNode;
-}) {
+export function StatusNote({ listing, children }: { listing: Listing; children: ReactNode }) {
   const { status, statusReason, expiresAt } = listing;
   const soon = useExpiresSoon(listing);
   if (status === 'active') {
@@ -125,10 +121,22 @@ export function OwnerBar({ listing, compact }: { listing: Listing; compact?: boo
       )}
       {status === 'sold_out' && <Button {...main} label="Restock" onPress={() => setRestocking(true)} />}
       {(status === 'expired' || renews) && (
-        <Button {...main} className="grow" label="Renew" busy={renew.isPending} onPress={() => renew.mutate({ params: { id } })} />
+        <Button
+          {...main}
+          className="grow"
+          label="Renew"
+          busy={renew.isPending}
+          onPress={() => renew.mutate({ params: { id } })}
+        />
       )}
       {compact && (
-        <IconButton icon="trash-outline" tone="danger" label={`Delete ${title}`} className="ml-auto" onPress={confirmDelete} />
+        <IconButton
+          icon="trash-outline"
+          tone="danger"
+          label={`Delete ${title}`}
+          className="ml-auto"
+          onPress={confirmDelete}
+        />
       )}
       {restocking && <RestockSheet listing={listing} onClose={() => setRestocking(false)} />}
     </View>
@@ -136,7 +144,11 @@ export function OwnerBar({ listing, compact }: { listing: Listing; compact?: boo
 }
 
 function useDeleteAfterAsking(id: string, onSuccess?: () => void) {
-  const remove = useApiMutation(api.deleteListing, { success: 'Listing deleted', invalidates: LISTING_READS, onSuccess });
+  const remove = useApiMutation(api.deleteListing, {
+    success: 'Listing deleted',
+    invalidates: LISTING_READS,
+    onSuccess,
+  });
   return async () => {
     const question = {
       title: 'Delete this listing?',

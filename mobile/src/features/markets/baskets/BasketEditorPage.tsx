@@ -72,7 +72,12 @@ export function BasketEditorPage() {
   const baskets = useOwnBaskets();
   if (id === 'new') return <BasketEditor />;
   return (
-    <EditorGate title="Edit Basket" back={BASKETS} query={baskets} pick={({ items }) => items.find((basket) => basket.id === id)}>
+    <EditorGate
+      title="Edit Basket"
+      back={BASKETS}
+      query={baskets}
+      pick={({ items }) => items.find((basket) => basket.id === id)}
+    >
       {(basket) => <BasketEditor basket={basket} />}
     </EditorGate>
   );

@@ -20,7 +20,13 @@ export function EditorGate<Data, Thing>({ title, back, query, pick, children }: 
   return (
     <Screen title={title} back={back}>
       <QueryView query={query}>
-        {() => (query.isFetching ? <Loading /> : <EmptyView icon="eye-off-outline" title="Not available" message="It may have been deleted." />)}
+        {() =>
+          query.isFetching ? (
+            <Loading />
+          ) : (
+            <EmptyView icon="eye-off-outline" title="Not available" message="It may have been deleted." />
+          )
+        }
       </QueryView>
     </Screen>
   );

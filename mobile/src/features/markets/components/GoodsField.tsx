@@ -20,7 +20,10 @@ const canBeOffered = ({ type, status }: Listing) =>
 export function GoodsField({ value, onChange, hint, error }: Props) {
   const [atFirst] = useState(value);
   const own = useApiPages(api.listOwnListings, { query: { shelf: 'all' } });
-  const goods = [...atFirst, ...own.items.filter((item) => canBeOffered(item) && !atFirst.some(({ id }) => id === item.id))];
+  const goods = [
+    ...atFirst,
+    ...own.items.filter((item) => canBeOffered(item) && !atFirst.some(({ id }) => id === item.id)),
+  ];
 
   return (
     <QueryView query={own}>
@@ -52,7 +55,12 @@ export function GoodsField({ value, onChange, hint, error }: Props) {
                 );
               })}
               {own.hasNextPage && (
-                <Button variant="plain" label="Show more" busy={own.isFetchingNextPage} onPress={() => own.fetchNextPage()} />
+                <Button
+                  variant="plain"
+                  label="Show more"
+                  busy={own.isFetchingNextPage}
+                  onPress={() => own.fetchNextPage()}
+                />
               )}
             </RowGroup>
             <FieldNote error={error} hint={hint} />

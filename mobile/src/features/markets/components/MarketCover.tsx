@@ -21,10 +21,21 @@ export function MarketCover({ market: { id, coverKey }, size, className }: Props
   const cloth = palette[CLOTHS[parseInt(id.slice(0, 4), 16) % CLOTHS.length] ?? 'sell'];
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
-      <Svg viewBox="0 0 180 76" preserveAspectRatio="xMidYMax slice" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg
+        viewBox="0 0 180 76"
+        preserveAspectRatio="xMidYMax slice"
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
+      >
         <Rect width={180} height={76} fill={cloth} opacity={0.18} />
         {STRIPES.map((index) => (
-          <Path key={index} d={stripe(index)} fill={index % 2 ? palette.white : cloth} opacity={index % 2 ? 0.85 : 1} />
+          <Path
+            key={index}
+            d={stripe(index)}
+            fill={index % 2 ? palette.white : cloth}
+            opacity={index % 2 ? 0.85 : 1}
+          />
         ))}
       </Svg>
     </View>

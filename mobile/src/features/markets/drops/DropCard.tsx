@@ -58,7 +58,9 @@ export function DropCard({ drop, named, children }: Props) {
         </View>
         <GoodsStrip listings={drop.listings} />
       </Touchable>
-      {children ? <View className="flex-row flex-wrap gap-2 border-t border-line p-2">{children}</View> : null}
+      {children ? (
+        <View className="flex-row flex-wrap gap-2 border-t border-line p-2">{children}</View>
+      ) : null}
     </Card>
   );
 }

@@ -5,7 +5,19 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/api';
 import { dayOf, goBack } from '@/lib';
-import { Button, Callout, Card, DateField, FormProblem, Screen, SwitchField, TextField, TimeField, useLeaveGuard, useSchemaForm } from '@/ui';
+import {
+  Button,
+  Callout,
+  Card,
+  DateField,
+  FormProblem,
+  Screen,
+  SwitchField,
+  TextField,
+  TimeField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/ui';
 import { EditorGate } from '../components/EditorGate';
 import { GoodsField } from '../components/GoodsField';
 import { PublicTextWarning } from '../components/PublicTextWarning';
@@ -18,7 +30,10 @@ const DROPS = '/my-market/drops';
 function DropEditor({ drop }: { drop?: Drop }) {
   const now = useMinute();
   const { control, submit, formState } = useSchemaForm(DropForm, dropFormOf(drop, dayOf(now)));
-  const [title, startsNow, day, opens, closes] = useWatch({ control, name: ['title', 'startsNow', 'day', 'opens', 'closes'] });
+  const [title, startsNow, day, opens, closes] = useWatch({
+    control,
+    name: ['title', 'startsNow', 'day', 'opens', 'closes'],
+  });
   const listingIds = useController({ control, name: 'listingIds' });
   const [goods, setGoods] = useState(drop?.listings ?? []);
   const allowLeave = useLeaveGuard(formState.isDirty);
@@ -26,8 +41,10 @@ function DropEditor({ drop }: { drop?: Drop }) {
   const spots = useApiQuery(api.listSpots).data?.items ?? [];
   const timeZone = (spots.find(({ id }) => id === goods[0]?.pickupSpotId) ?? drop ?? spots[0])?.timeZone;
   const { dirtyFields } = formState;
-  const retimed = !drop || Boolean(dirtyFields.startsNow || dirtyFields.day || dirtyFields.opens || dirtyFields.closes);
-  const planned = timeZone && Day.safeParse(day).success && dropWindowOf({ startsNow, day, opens, closes }, timeZone, now);
+  const retimed =
+    !drop || Boolean(dirtyFields.startsNow || dirtyFields.day || dirtyFields.opens || dirtyFields.closes);
+  const planned =
+    timeZone && Day.safeParse(day).success && dropWindowOf({ startsNow, day, opens, closes }, timeZone, now);
 
   const create = useApiMutation(api.createDrop, { success: 'Drop scheduled', invalidates: MARKET_READS });
   const update = useApiMutation(api.updateDrop, { success: 'Drop saved', invalidates: MARKET_READS });
@@ -35,7 +52,8 @@ function DropEditor({ drop }: { drop?: Drop }) {
     if (!planned) throw new Error('Your pickup spots have not loaded. Check your connection and try again.');
     const contents = { title: form.title, listingIds: form.listingIds };
     const times = { startsAt: planned.start.toISOString(), endsAt: planned.end.toISOString() };
-    if (drop) await update.mutateAsync({ params: { id: drop.id }, body: { ...contents, ...(retimed && times) } });
+    if (drop)
+      await update.mutateAsync({ params: { id: drop.id }, body: { ...contents, ...(retimed && times) } });
     else await create.mutateAsync({ body: { ...contents, ...times } });
     allowLeave();
     goBack(DROPS);
@@ -48,7 +66,11 @@ function DropEditor({ drop }: { drop?: Drop }) {
       footer={
         <>
           <FormProblem control={control} />
-          <Button label={drop ? 'Save Drop' : startsNow ? 'Open Drop' : 'Announce Drop'} busy={formState.isSubmitting} onPress={save} />
+          <Button
+            label={drop ? 'Save Drop' : startsNow ? 'Open Drop' : 'Announce Drop'}
+            busy={formState.isSubmitting}
+            onPress={save}
+          />
         </>
       }
     >
@@ -65,7 +87,11 @@ function DropEditor({ drop }: { drop?: Drop }) {
           <Callout
             icon="time"
             title={showPickupWindow(planned, now)}
-            message={drop && retimed ? 'Your followers will be told that it moved.' : 'Buyers can pick up its items in this time.'}
+            message={
+              drop && retimed
+                ? 'Your followers will be told that it moved.'
+                : 'Buyers can pick up its items in this time.'
+            }
           />
         )}
       </Card>

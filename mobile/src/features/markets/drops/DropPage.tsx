@@ -50,7 +50,8 @@ export function DropPage({ id, order }: Props) {
   const query = useApiQuery(api.getDrop, { params: { id } }, { staleTime: 0 });
   // The Following view's copy is all there is offline.
   const drop = query.data ?? cachedItems(api.listFollowedDrops).find((item) => item.id === id);
-  if (drop && !blockingProblem({ ...query, data: drop })) return <ShownDrop drop={drop} order={order} refresh={query.refetch} />;
+  if (drop && !blockingProblem({ ...query, data: drop }))
+    return <ShownDrop drop={drop} order={order} refresh={query.refetch} />;
   return (
     <Screen title="Drop">
       <QueryView query={query} skeleton={<ListingSkeletons rows />}>

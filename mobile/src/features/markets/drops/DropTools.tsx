@@ -17,15 +17,41 @@ export function DropTools({ drop }: { drop: Drop }) {
   });
 
   async function confirmCancel() {
-    const question = { title: 'Call off this Drop?', message: 'Your followers will be told. Its listings stay on offer.' };
-    if (await askToConfirm({ ...question, confirmLabel: 'Call it off', destructive: true })) cancel.mutate({ params });
+    const question = {
+      title: 'Call off this Drop?',
+      message: 'Your followers will be told. Its listings stay on offer.',
+    };
+    if (await askToConfirm({ ...question, confirmLabel: 'Call it off', destructive: true }))
+      cancel.mutate({ params });
   }
 
   return (
     <>
-      {ahead && <Button small variant="secondary" label="Edit" className="grow" onPress={() => router.push(`/my-market/drops/${drop.id}`)} />}
-      <Button small variant="tinted" label="Repeat next week" className="grow" busy={repeat.isPending} onPress={() => repeat.mutate({ params })} />
-      {ahead && <IconButton icon="close-circle-outline" tone="danger" label={`Cancel ${drop.title}`} onPress={confirmCancel} />}
+      {ahead && (
+        <Button
+          small
+          variant="secondary"
+          label="Edit"
+          className="grow"
+          onPress={() => router.push(`/my-market/drops/${drop.id}`)}
+        />
+      )}
+      <Button
+        small
+        variant="tinted"
+        label="Repeat next week"
+        className="grow"
+        busy={repeat.isPending}
+        onPress={() => repeat.mutate({ params })}
+      />
+      {ahead && (
+        <IconButton
+          icon="close-circle-outline"
+          tone="danger"
+          label={`Cancel ${drop.title}`}
+          onPress={confirmCancel}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,21 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { invalidate, queryClient, useApiPages, useApiQuery } from '@/api';
 import { countOf } from '@/lib';
-import { Button, Card, Heading, IconButton, QueryView, Row, RowGroup, Screen, Section, Skeleton, Tag, Text, Toggle } from '@/ui';
+import {
+  Button,
+  Card,
+  Heading,
+  IconButton,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  Tag,
+  Text,
+  Toggle,
+} from '@/ui';
 import { useOwnBaskets } from '../baskets/BasketsPage';
 import { MarketCover } from '../components/MarketCover';
 import { useMarketEdit } from '../reads';
@@ -15,11 +29,13 @@ import { ReviewNote } from './ReviewNote';
 
 function MarketHead({ market }: { market: OwnMarket }) {
   const edit = useMarketEdit();
-  const paused = edit.isPending ? Boolean(edit.variables?.body.paused) : market.paused;
+  const paused = edit.isPending ? Boolean(edit.variables?.body?.paused) : market.paused;
   return (
     <Card flush>
       <MarketCover market={market} className="h-28" />
-      <View className="absolute left-3 top-3">{paused && <Tag label="Paused" tone="warning" icon="pause" />}</View>
+      <View className="absolute left-3 top-3">
+        {paused && <Tag label="Paused" tone="warning" icon="pause" />}
+      </View>
       <IconButton
         onPhoto
         icon="pencil"
@@ -35,14 +51,30 @@ function MarketHead({ market }: { market: OwnMarket }) {
           </Text>
         </View>
         <View className="flex-row gap-2">
-          <Button small variant="tinted" icon="eye-outline" label="Preview" className="flex-1" onPress={() => router.push(`/markets/${market.id}`)} />
-          <Button small variant="tinted" icon="qr-code-outline" label="Share" className="flex-1" onPress={() => router.push('/my-market/share')} />
+          <Button
+            small
+            variant="tinted"
+            icon="eye-outline"
+            label="Preview"
+            className="flex-1"
+            onPress={() => router.push(`/markets/${market.id}`)}
+          />
+          <Button
+            small
+            variant="tinted"
+            icon="qr-code-outline"
+            label="Share"
+            className="flex-1"
+            onPress={() => router.push('/my-market/share')}
+          />
         </View>
       </View>
       <Toggle
         className="border-t border-line px-4"
         label="Pause my Market"
-        detail={paused ? 'Your listings are hidden. You keep your followers.' : 'Hides all your listings for now'}
+        detail={
+          paused ? 'Your listings are hidden. You keep your followers.' : 'Hides all your listings for now'
+        }
         value={paused}
         onChange={(on) => edit.mutate({ body: { paused: on } })}
       />
@@ -66,7 +98,9 @@ function AttentionRow({ shelf, label }: { shelf: 'expiring' | 'review'; label: s
 }
 
 function Selling() {
-  const drops = useApiQuery(api.listOwnDrops).data?.items.filter(({ status }) => status === 'live' || status === 'upcoming');
+  const drops = useApiQuery(api.listOwnDrops).data?.items.filter(
+    ({ status }) => status === 'live' || status === 'upcoming',
+  );
   const baskets = useOwnBaskets().data?.items;
   return (
     <Section title="Selling">
@@ -74,8 +108,18 @@ function Selling() {
       <AttentionRow shelf="review" label="In review or turned down" />
       <RowGroup>
         <Row icon="pricetags-outline" label="Listings" href="/my-market/listings" />
-        <Row icon="flash-outline" label="Drops" value={drops?.length ? `${drops.length} scheduled` : undefined} href="/my-market/drops" />
-        <Row icon="gift-outline" label="Gift Baskets" value={baskets?.length ? `${baskets.length}` : undefined} href="/my-market/baskets" />
+        <Row
+          icon="flash-outline"
+          label="Drops"
+          value={drops?.length ? `${drops.length} scheduled` : undefined}
+          href="/my-market/drops"
+        />
+        <Row
+          icon="gift-outline"
+          label="Gift Baskets"
+          value={baskets?.length ? `${baskets.length}` : undefined}
+          href="/my-market/baskets"
+        />
       </RowGroup>
     </Section>
   );
@@ -89,15 +133,30 @@ function SetUp({ market }: { market: OwnMarket }) {
   return (
     <Section title="Set up">
       <RowGroup>
-        <Row icon="book-outline" label="Name, cover and story" detail={story ? undefined : 'Tell neighbors who you are'} href="/my-market/story" />
-        <Row icon="location-outline" label="Pickup spots and hours" detail={spotNames.join(', ') || 'None yet'} href="/my-market/spots" />
+        <Row
+          icon="book-outline"
+          label="Name, cover and story"
+          detail={story ? undefined : 'Tell neighbors who you are'}
+          href="/my-market/story"
+        />
+        <Row
+          icon="location-outline"
+          label="Pickup spots and hours"
+          detail={spotNames.join(', ') || 'None yet'}
+          href="/my-market/spots"
+        />
         <Row
           icon="wallet-outline"
           label="Ways to pay"
           detail={paymentHandles.map(({ label }) => label).join(', ') || 'None yet'}
           onPress={() => setSheet('payment')}
         />
-        <Row icon="bicycle-outline" label="Delivery" detail={deliveryEnabled ? deliveryText(market) : 'Off'} onPress={() => setSheet('delivery')} />
+        <Row
+          icon="bicycle-outline"
+          label="Delivery"
+          detail={deliveryEnabled ? deliveryText(market) : 'Off'}
+          onPress={() => setSheet('delivery')}
+        />
       </RowGroup>
       {sheet === 'payment' && <PaymentSheet market={market} onClose={close} />}
       {sheet === 'delivery' && <DeliverySheet market={market} onClose={close} />}

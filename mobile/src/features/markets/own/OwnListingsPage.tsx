@@ -18,7 +18,9 @@ const SHELF_WORDS = {
 function noteFor({ status, statusReason, expiresAt, quantity }: Listing, expiresSoon: boolean) {
   if (statusReason || !expiresAt) return statusReason ?? '';
   if (status === 'expired') return `Expired ${showDay(expiresAt)}`;
-  const ends = expiresSoon ? `Expires in ${formatDistanceToNowStrict(expiresAt)}` : `Until ${showDay(expiresAt)}`;
+  const ends = expiresSoon
+    ? `Expires in ${formatDistanceToNowStrict(expiresAt)}`
+    : `Until ${showDay(expiresAt)}`;
   return quantity ? `${quantity} left · ${ends}` : ends;
 }
 
@@ -40,7 +42,13 @@ export function OwnListingsPage() {
     <Screen title="Listings" back="/market" scroll={false} actions={<IconButton icon="add" {...post} />}>
       <PillRail className="pb-1">
         {SHELVES.map((name) => (
-          <Chip key={name} role="radio" label={SHELF_WORDS[name][0]} selected={name === shelf} onPress={() => router.setParams({ shelf: name })} />
+          <Chip
+            key={name}
+            role="radio"
+            label={SHELF_WORDS[name][0]}
+            selected={name === shelf}
+            onPress={() => router.setParams({ shelf: name })}
+          />
         ))}
       </PillRail>
       <PagedList
@@ -48,7 +56,13 @@ export function OwnListingsPage() {
         query={listings}
         skeleton={<ListingSkeletons rows />}
         renderItem={(listing) => <OwnListing listing={listing} />}
-        empty={<EmptyView icon="pricetags-outline" title={SHELF_WORDS[shelf][1]} action={shelf === 'all' || shelf === 'active' ? post : undefined} />}
+        empty={
+          <EmptyView
+            icon="pricetags-outline"
+            title={SHELF_WORDS[shelf][1]}
+            action={shelf === 'all' || shelf === 'active' ? post : undefined}
+          />
+        }
       />
     </Screen>
   );

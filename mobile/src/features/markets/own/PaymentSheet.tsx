@@ -18,13 +18,25 @@ export function PaymentSheet({ market, onClose }: { market: Market; onClose: () 
   const save = submit((body) => edit.mutateAsync({ body }).then(onClose));
 
   return (
-    <Sheet open title="Ways to pay" onClose={onClose} dirty={formState.isDirty} footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}>
+    <Sheet
+      open
+      title="Ways to pay"
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}
+    >
       <Text variant="callout" tone="second">
         Buyers pay you directly. Anyone who opens your Market can see these.
       </Text>
       {fields.map(({ id }, at) => (
         <View key={id} className="-mr-2 flex-row gap-2">
-          <TextField control={control} name={`paymentHandles.${at}.label`} label="Service" placeholder="Venmo" className="flex-[2]" />
+          <TextField
+            control={control}
+            name={`paymentHandles.${at}.label`}
+            label="Service"
+            placeholder="Venmo"
+            className="flex-[2]"
+          />
           <TextField
             control={control}
             name={`paymentHandles.${at}.value`}
@@ -34,11 +46,19 @@ export function PaymentSheet({ market, onClose }: { market: Market; onClose: () 
             autoCorrect={false}
             className="flex-[3]"
           />
-          <IconButton icon="close" tone="second" label={`Remove way to pay ${at + 1}`} className="mt-7" onPress={() => remove(at)} />
+          <IconButton
+            icon="close"
+            tone="second"
+            label={`Remove way to pay ${at + 1}`}
+            className="mt-7"
+            onPress={() => remove(at)}
+          />
         </View>
       ))}
       <PublicTextWarning texts={typed.map(({ value }) => value)} />
-      {fields.length < MAX_PAYMENT_HANDLES && <Button variant="tinted" icon="add" label="Add a way to pay" onPress={() => append(BLANK)} />}
+      {fields.length < MAX_PAYMENT_HANDLES && (
+        <Button variant="tinted" icon="add" label="Add a way to pay" onPress={() => append(BLANK)} />
+      )}
       <FormProblem control={control} />
     </Sheet>
   );

@@ -18,7 +18,10 @@ function StoryForm({ market }: { market: OwnMarket }) {
   const { name, story, coverKey } = market.review ?? market;
   const [photos, setPhotos] = useState<AnyPhoto[]>(coverKey ? [coverKey] : []);
   // Left blank, the name goes on following its owner's.
-  const { control, submit, formState } = useSchemaForm(Words, { name: name === ownersName ? '' : name, story });
+  const { control, submit, formState } = useSchemaForm(Words, {
+    name: name === ownersName ? '' : name,
+    story,
+  });
   const typed = useWatch({ control, name: ['name', 'story'] });
   const allowLeave = useLeaveGuard(formState.isDirty || (photos[0] ?? null) !== coverKey);
   const edit = useMarketEdit();

@@ -27,20 +27,31 @@ export function MarketFacts({ market }: { market: Market }) {
             {spots.map((spot) => (
               <SpotRow key={spot.id} spot={spot} />
             ))}
-            {deliveryEnabled && <Row icon="bicycle-outline" label="Local delivery" detail={deliveryText(market)} />}
+            {deliveryEnabled && (
+              <Row icon="bicycle-outline" label="Local delivery" detail={deliveryText(market)} />
+            )}
           </RowGroup>
         </Section>
       )}
       {paymentHandles.length > 0 && (
         <Section title="Ways to pay">
-          <RowGroup note={`You pay ${owner.displayName} directly. The app handles no money, so pay at pickup when you can.`}>
+          <RowGroup
+            note={`You pay ${owner.displayName} directly. The app handles no money, so pay at pickup when you can.`}
+          >
             {paymentHandles.map(({ label, value }, at) => (
               <Row
                 key={at}
                 icon="wallet-outline"
                 label={label}
                 detail={value}
-                trailing={<IconButton icon="copy-outline" tone="second" label={`Copy ${label} handle`} onPress={() => copy(value)} />}
+                trailing={
+                  <IconButton
+                    icon="copy-outline"
+                    tone="second"
+                    label={`Copy ${label} handle`}
+                    onPress={() => copy(value)}
+                  />
+                }
               />
             ))}
           </RowGroup>

@@ -47,7 +47,10 @@ function Storefront({ market, follow, order, safety }: Slots & { market: Market 
   const drops = useApiQuery(api.listMarketDrops, { params }).data?.items ?? [];
   const baskets = useApiQuery(api.listMarketBaskets, { params }).data?.items ?? [];
   const onOffer = useApiPages(api.listMarketListings, { params, query: { shelf: 'active' } });
-  const sells = onOffer.hasNextPage || onOffer.items.some(({ type }) => type === 'sell') || baskets.some(({ status }) => status === 'active');
+  const sells =
+    onOffer.hasNextPage ||
+    onOffer.items.some(({ type }) => type === 'sell') ||
+    baskets.some(({ status }) => status === 'active');
 
   const preview = (
     <>

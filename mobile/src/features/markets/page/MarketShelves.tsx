@@ -19,7 +19,11 @@ function ShelfRows({ shelf, atFirst, note }: { shelf: Shelf; atFirst: number; no
   return (
     <>
       {shelf.items.slice(0, shown).map((listing) => (
-        <ListingRow key={listing.id} listing={listing} note={note ?? `Posted ${timeAgo(listing.publishedAt ?? listing.createdAt)}`} />
+        <ListingRow
+          key={listing.id}
+          listing={listing}
+          note={note ?? `Posted ${timeAgo(listing.publishedAt ?? listing.createdAt)}`}
+        />
       ))}
       {(shelf.items.length > shown || shelf.hasNextPage) && (
         <Button variant="secondary" label="Show more" busy={shelf.isFetchingNextPage} onPress={showMore} />
@@ -29,7 +33,10 @@ function ShelfRows({ shelf, atFirst, note }: { shelf: Shelf; atFirst: number; no
 }
 
 export function MarketShelves({ marketId, onOffer }: { marketId: string; onOffer: Shelf }) {
-  const soldOut = useApiPages(api.listMarketListings, { params: { id: marketId }, query: { shelf: 'sold_out' } });
+  const soldOut = useApiPages(api.listMarketListings, {
+    params: { id: marketId },
+    query: { shelf: 'sold_out' },
+  });
   return (
     <>
       <Section title="On offer">

@@ -13,8 +13,19 @@ export function SharePage() {
   const market = query.data;
   const footer = market && (
     <View className="flex-row gap-2">
-      <Button variant="tinted" icon="share-outline" label="Share link" className="grow" onPress={() => shareLink(market.name, `/markets/${market.id}`)} />
-      <Button icon="print-outline" label="Print sign" className="grow" onPress={() => printPage(signPage(market)).catch(notifyProblem)} />
+      <Button
+        variant="tinted"
+        icon="share-outline"
+        label="Share link"
+        className="grow"
+        onPress={() => shareLink(market.name, `/markets/${market.id}`)}
+      />
+      <Button
+        icon="print-outline"
+        label="Print sign"
+        className="grow"
+        onPress={() => printPage(signPage(market)).catch(notifyProblem)}
+      />
     </View>
   );
   return (
@@ -33,7 +44,11 @@ export function SharePage() {
                     {SIGN_WORDS.lead}
                   </Text>
                 </View>
-                <View role="img" aria-label={`QR code for ${name}`} className="aspect-square w-full max-w-[260px] overflow-hidden rounded-lg">
+                <View
+                  role="img"
+                  aria-label={`QR code for ${name}`}
+                  className="aspect-square w-full max-w-[260px] overflow-hidden rounded-lg"
+                >
                   <SvgXml xml={qrCodeOf(shareUrl)} width="100%" height="100%" />
                 </View>
                 <Text selectable variant="caption" tone="second" className="w-full text-center">
@@ -42,7 +57,8 @@ export function SharePage() {
               </View>
             </Card>
             <Text variant="note" tone="second" className="px-1 text-center">
-              Put the sign on your stand. Anyone who scans it lands on your Market, after signing up if they are new.
+              Put the sign on your stand. Anyone who scans it lands on your Market, after signing up if they
+              are new.
             </Text>
           </>
         )}

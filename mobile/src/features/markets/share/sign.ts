@@ -4,7 +4,10 @@ import { renderSVG } from 'uqr';
 /** Black on white with the standard margin, and enough error correction to survive a week outdoors. */
 export const qrCodeOf = (url: string) => renderSVG(url, { ecc: 'Q', border: 4 });
 
-export const SIGN_WORDS = { lead: 'Scan to see what’s fresh', tail: 'Follow for new listings and pickup times' };
+export const SIGN_WORDS = {
+  lead: 'Scan to see what’s fresh',
+  tail: 'Follow for new listings and pickup times',
+};
 
 const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 

@@ -15,7 +15,10 @@ interface GroupProps {
 function GroupCard({ group, onChange, onRemove }: GroupProps) {
   const { weekdays, open, close } = group;
   const toggle = (day: number) =>
-    onChange({ ...group, weekdays: weekdays.includes(day) ? weekdays.filter((other) => other !== day) : [...weekdays, day] });
+    onChange({
+      ...group,
+      weekdays: weekdays.includes(day) ? weekdays.filter((other) => other !== day) : [...weekdays, day],
+    });
   return (
     <Card className="gap-1 pb-1 pt-1">
       <View className="-mr-3 flex-row items-center justify-between">
@@ -26,11 +29,22 @@ function GroupCard({ group, onChange, onRemove }: GroupProps) {
       </View>
       <View role="group" aria-label="Days" className="mb-1 flex-row flex-wrap gap-x-2">
         {WEEKDAYS.map((name, day) => (
-          <Chip key={name} role="checkbox" label={name} selected={weekdays.includes(day)} onPress={() => toggle(day)} />
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            selected={weekdays.includes(day)}
+            onPress={() => toggle(day)}
+          />
         ))}
       </View>
       <View className="flex-row gap-3">
-        <TimeSelect className="flex-1" label="Opens" value={open} onChange={(time) => onChange({ ...group, open: time })} />
+        <TimeSelect
+          className="flex-1"
+          label="Opens"
+          value={open}
+          onChange={(time) => onChange({ ...group, open: time })}
+        />
         <TimeSelect
           className="flex-1"
           label="Closes"
@@ -72,7 +86,10 @@ export function HoursField({ initial, onChange, error }: Props) {
         label={groups.length ? 'Add other hours' : 'Add hours'}
         onPress={() => change([...groups, { ...SATURDAY_MORNING }])}
       />
-      <FieldNote error={error} hint="By the clocks at this spot. Buyers choose a pickup time within these hours." />
+      <FieldNote
+        error={error}
+        hint="By the clocks at this spot. Buyers choose a pickup time within these hours."
+      />
     </View>
   );
 }

@@ -7,7 +7,18 @@ import { useApiMutation, useApiQuery } from '@/api';
 import { useAccount } from '@/auth';
 import { PinPicker } from '@/features/listings';
 import { goBack } from '@/lib';
-import { askToConfirm, Button, Card, FormProblem, Screen, Section, Text, TextField, useLeaveGuard, useSchemaForm } from '@/ui';
+import {
+  askToConfirm,
+  Button,
+  Card,
+  FormProblem,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/ui';
 import { EditorGate } from '../components/EditorGate';
 import { PublicTextWarning } from '../components/PublicTextWarning';
 import { MARKET_READS } from '../reads';
@@ -18,7 +29,12 @@ const SPOTS = '/my-market/spots';
 function SpotForm({ spot }: { spot?: OwnSpot }) {
   const account = useAccount();
   const { label = '', zip = account.zip, hours = [], directions = '' } = spot ?? {};
-  const { control, submit, setValue, formState } = useSchemaForm(api.createSpot.body, { label, zip, hours, directions });
+  const { control, submit, setValue, formState } = useSchemaForm(api.createSpot.body, {
+    label,
+    zip,
+    hours,
+    directions,
+  });
   const [typedLabel, typedZip, lat, lng] = useWatch({ control, name: ['label', 'zip', 'lat', 'lng'] });
   const hoursField = useController({ control, name: 'hours' });
   const [moving, setMoving] = useState(!spot);
@@ -35,11 +51,14 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
   const create = useApiMutation(api.createSpot, leaving('Pickup spot added'));
   const update = useApiMutation(api.updateSpot, leaving('Pickup spot saved'));
   const remove = useApiMutation(api.deleteSpot, leaving('Pickup spot removed'));
-  const save = submit((body) => (spot ? update.mutateAsync({ params: { id: spot.id }, body }) : create.mutateAsync({ body })));
+  const save = submit((body) =>
+    spot ? update.mutateAsync({ params: { id: spot.id }, body }) : create.mutateAsync({ body }),
+  );
 
   async function confirmRemoval(id: string) {
     const question = { title: 'Remove this pickup spot?', message: 'Its hours and directions go with it.' };
-    if (await askToConfirm({ ...question, confirmLabel: 'Remove', destructive: true })) remove.mutate({ params: { id } });
+    if (await askToConfirm({ ...question, confirmLabel: 'Remove', destructive: true }))
+      remove.mutate({ params: { id } });
   }
 
   return (
@@ -58,7 +77,13 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
         <PublicTextWarning texts={[typedLabel]} />
         {moving ? (
           <>
-            <TextField control={control} name="zip" label="ZIP code" inputMode="numeric" autoComplete="postal-code" />
+            <TextField
+              control={control}
+              name="zip"
+              label="ZIP code"
+              inputMode="numeric"
+              autoComplete="postal-code"
+            />
             <PinPicker
               zip={typedZip}
               startAtDevice={!spot}
@@ -84,7 +109,9 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
         <HoursField
           initial={hours}
           onChange={hoursField.field.onChange}
-          error={hoursField.fieldState.error && (hoursField.fieldState.error.message ?? 'Check the closing times')}
+          error={
+            hoursField.fieldState.error && (hoursField.fieldState.error.message ?? 'Check the closing times')
+          }
         />
       </Section>
       <Card>
@@ -97,7 +124,14 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
           hint="Only you see these, until you send them in a chat."
         />
       </Card>
-      {spot && <Button variant="plain-danger" label="Remove this spot" busy={remove.isPending} onPress={() => confirmRemoval(spot.id)} />}
+      {spot && (
+        <Button
+          variant="plain-danger"
+          label="Remove this spot"
+          busy={remove.isPending}
+          onPress={() => confirmRemoval(spot.id)}
+        />
+      )}
     </Screen>
   );
 }
@@ -107,7 +141,12 @@ export function SpotPage() {
   const spots = useApiQuery(api.listSpots);
   if (id === 'new') return <SpotForm />;
   return (
-    <EditorGate title="Pickup spot" back={SPOTS} query={spots} pick={({ items }) => items.find((spot) => spot.id === id)}>
+    <EditorGate
+      title="Pickup spot"
+      back={SPOTS}
+      query={spots}
+      pick={({ items }) => items.find((spot) => spot.id === id)}
+    >
       {(spot) => <SpotForm spot={spot} />}
     </EditorGate>
   );

@@ -31,4 +31,6 @@ export function showWeekdays(weekdays: number[]) {
 }
 
 export const showHours = (hours: SpotHours[]) =>
-  groupHours(hours).map(({ weekdays, open, close }) => `${showWeekdays(weekdays)}, ${showHour(open)} – ${showHour(close)}`);
+  groupHours(hours).map(
+    ({ weekdays, open, close }) => `${showWeekdays(weekdays)}, ${showHour(open)} – ${showHour(close)}`,
+  );

@@ -10,7 +10,15 @@ import { INBOX_READS } from '../reads';
 import { useMarkRead } from '../use-mark-read';
 
 const BATCH_MS = 8000;
-const MARKET_READS = [...FOLLOWING_READS, api.getMarket, api.listMarketListings, api.listMarketDrops, api.getDrop, api.getListing, api.getRestockAlert];
+const MARKET_READS = [
+  ...FOLLOWING_READS,
+  api.getMarket,
+  api.listMarketListings,
+  api.listMarketDrops,
+  api.getDrop,
+  api.getListing,
+  api.getRestockAlert,
+];
 
 /** Raises alerts as updates arrive and, on each connection, for the unread ones that this device missed. */
 export function UpdateAlerts() {
@@ -31,7 +39,10 @@ export function UpdateAlerts() {
   });
 
   // The rest of a seller's batch joins its update silently, so the screens look again.
-  const lookAgain = useDebouncedCallback(() => invalidate(api.listUpdates, api.listUpdateListings, ...MARKET_READS), BATCH_MS);
+  const lookAgain = useDebouncedCallback(
+    () => invalidate(api.listUpdates, api.listUpdateListings, ...MARKET_READS),
+    BATCH_MS,
+  );
 
   useServerEvent('update.new', (alert) => {
     const fromMarket = MARKET_UPDATE_KINDS.some((kind) => kind === alert.kind);
