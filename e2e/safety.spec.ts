@@ -11,7 +11,10 @@ async function say(page, text) {
   await press(page, 'Send');
 }
 
-test('check 7: approving a claim on a free listing opens a thread for both', async ({ neighbor, openApp }) => {
+test('check 7: approving a claim on a free listing opens a thread for both', async ({
+  neighbor,
+  openApp,
+}) => {
   const [ana, ben] = [await neighbor({ name: 'Ana' }), await neighbor({ name: 'Ben' })];
   const listing = await ana.post({ type: 'free', title: 'Spare zucchini' });
   const [anas, bens] = await Promise.all([openApp(ana, '/market'), openApp(ben, `/listings/${listing.id}`)]);
@@ -35,7 +38,10 @@ test('check 7: approving a claim on a free listing opens a thread for both', asy
   await expectAccessible(bens);
 });
 
-test('check 10: a block hides their listings, offline too, and stops their messages', async ({ neighbor, openApp }) => {
+test('check 10: a block hides their listings, offline too, and stops their messages', async ({
+  neighbor,
+  openApp,
+}) => {
   const [ana, ben] = [await neighbor({ name: 'Ana' }), await neighbor({ name: 'Ben' })];
   const { params } = await startChat(ana, ben, { title: 'Kale' });
   await ask(ben, await ana.post({ title: 'Leeks' }));
@@ -56,7 +62,9 @@ test('check 10: a block hides their listings, offline too, and stops their messa
   await expect.poll(keptOnDevice).not.toContain('Giant pumpkins');
   await expect(bens.getByText('This conversation has ended.')).toBeVisible();
   await expect(composer(bens)).toHaveCount(0);
-  expect(await outcomeOf(ben, api.postMessage, { params, body: { text: 'Hello?' } })).toBe('403 conversation_ended');
+  expect(await outcomeOf(ben, api.postMessage, { params, body: { text: 'Hello?' } })).toBe(
+    '403 conversation_ended',
+  );
 
   await anas.goto('/settings/blocked');
   await press(anas, 'Unblock Ben');
@@ -66,7 +74,10 @@ test('check 10: a block hides their listings, offline too, and stops their messa
   await expect(anas.getByText('Giant pumpkins')).toBeVisible();
 });
 
-test('a threat is reported and blocked from its thread, and the reporter saves a copy', async ({ neighbor, openApp }) => {
+test('a threat is reported and blocked from its thread, and the reporter saves a copy', async ({
+  neighbor,
+  openApp,
+}) => {
   const [ana, ben] = [await neighbor({ name: 'Ana' }), await neighbor({ name: 'Ben' })];
   const chat = await startChat(ana, ben);
   await chat.say(ben, 'You will regret this');
@@ -93,8 +104,12 @@ test('after a lost connection, a chat has every message once, in order', async (
   // Only the socket and sending are cut, so that it is the reconnection itself that must fetch what was missed.
   let cut = false;
   const sockets = [];
-  await page.routeWebSocket(/socket\.io/, (socket) => (cut ? socket.close() : sockets.push(socket, socket.connectToServer())));
-  await page.route('**/messages', (route) => (cut && route.request().method() === 'POST' ? route.abort() : route.fallback()));
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    cut ? socket.close() : sockets.push(socket, socket.connectToServer()),
+  );
+  await page.route('**/messages', (route) =>
+    cut && route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
   await page.reload();
   await page.getByRole('link', { name: /^Ben, Tomatoes, 1 unread/ }).click();
   await say(page, 'Message 2');
@@ -118,7 +133,11 @@ test('after a lost connection, a chat has every message once, in order', async (
     page
       .getByRole('log')
       .getByText(/^Message \d$/)
-      .evaluateAll((all) => all.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((one) => one.textContent));
+      .evaluateAll((all) =>
+        all
+          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+          .map((one) => one.textContent),
+      );
   await expect.poll(topToBottom).toEqual([1, 2, 3, 4, 5, 6].map((number) => `Message ${number}`));
   await expect.poll(() => ana.call(api.countUnreadMessages)).toEqual({ unreadCount: 0 });
 });

@@ -1,6 +1,17 @@
 import { subDays } from 'date-fns';
 import { newId } from '@/lib';
-import { aListing, anAccount, fill, openApp, pageWith, refusal, screen, serverSends, tap, waitFor } from '@/testing';
+import {
+  aListing,
+  anAccount,
+  fill,
+  openApp,
+  pageWith,
+  refusal,
+  screen,
+  serverSends,
+  tap,
+  waitFor,
+} from '@/testing';
 
 const account = anAccount();
 const listing = aListing({ type: 'free' });

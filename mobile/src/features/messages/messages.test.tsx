@@ -1,6 +1,17 @@
 import { act } from '@testing-library/react-native';
 import { newId } from '@/lib';
-import { anAccount, fakeSocket, fill, openApp, pageWith, refusal, screen, serverSends, tap, waitFor } from '@/testing';
+import {
+  anAccount,
+  fakeSocket,
+  fill,
+  openApp,
+  pageWith,
+  refusal,
+  screen,
+  serverSends,
+  tap,
+  waitFor,
+} from '@/testing';
 
 const account = anAccount();
 const ben = { id: newId(), displayName: 'Ben' };
@@ -46,7 +57,11 @@ const openThread = (stored, handlers = {}) =>
     },
     { account },
   );
-const shown = () => screen.queryAllByText(/^Message \d$/).map(({ props }) => props.children).reverse();
+const shown = () =>
+  screen
+    .queryAllByText(/^Message \d$/)
+    .map(({ props }) => props.children)
+    .reverse();
 
 test('the list shows unread counts, and keeps an address out of its preview', async () => {
   const lastMessage = aMessage(1, { kind: 'directions', text: '12 Elm St' });

@@ -1,7 +1,18 @@
 import { shareAsync } from 'expo-sharing';
 import { queryClient } from '@/api';
 import { newId } from '@/lib';
-import { aListing, anAccount, fill, openApp, pageWith, refusal, screen, serverSends, tap, waitFor } from '@/testing';
+import {
+  aListing,
+  anAccount,
+  fill,
+  openApp,
+  pageWith,
+  refusal,
+  screen,
+  serverSends,
+  tap,
+  waitFor,
+} from '@/testing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -16,7 +27,8 @@ const report = {
   outcome: null,
   createdAt: new Date().toISOString(),
 };
-const openListing = (handlers, options?) => openApp(`/listings/${listing.id}`, { getListing: listing, ...handlers }, options);
+const openListing = (handlers, options?) =>
+  openApp(`/listings/${listing.id}`, { getListing: listing, ...handlers }, options);
 const cached = () => JSON.stringify(queryClient.getQueriesData({}));
 
 test('two taps block, after saying what ends, and leave nothing of theirs in the cache', async () => {
@@ -74,7 +86,10 @@ test('a report can name who is back, and says so if its block fails', async () =
   await tap('Send report and block');
 
   await screen.findByText('Not blocked yet');
-  expect(app.callsTo('createReport')[0].body).toMatchObject({ reason: 'blocked_user_back', earlierUserId: earlier.id });
+  expect(app.callsTo('createReport')[0].body).toMatchObject({
+    reason: 'blocked_user_back',
+    earlierUserId: earlier.id,
+  });
 });
 
 test('a reporter reads the outcome, and saves a copy through the share sheet', async () => {
@@ -84,5 +99,9 @@ test('a reporter reads the outcome, and saves a copy through the share sheet', a
   });
   await screen.findByText('The listing was removed.');
   await tap('Save a copy');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/report-\w+\.html$/), { mimeType: 'text/html' }));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/report-\w+\.html$/), {
+      mimeType: 'text/html',
+    }),
+  );
 });

@@ -35,7 +35,7 @@ export function ClaimCard({ claim }: { claim: ClaimRequest }) {
         <Text strong variant="callout">
           {claim.listingTitle}
         </Text>
-        <Text variant="note" tone="faint">{` · ${timeAgo(claim.createdAt)}`}</Text>
+        <Text variant="note" tone="faint">{` · ${timeAgo(claim.createdAt).replaceAll(' ', '\u00a0')}`}</Text>
       </Text>
       {claim.message ? (
         <View className="rounded-lg bg-recessed px-3 py-2.5">

@@ -1,8 +1,8 @@
 import { api } from '@market/contract';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { invalidate } from '@/api';
 import { useAccount } from '@/auth';
-import { notify } from '@/lib';
+import { pushService } from '@/notifications';
 import { useOnConnect, useServerEvent } from '@/socket';
 import { previewOf } from '../wording';
 
@@ -21,11 +21,7 @@ export function MessageAlerts() {
     // The open thread marks itself read, and that event refreshes the counts.
     if (mine || !onScreen) void refreshCounts();
     if (!mine && !onScreen)
-      notify(message.senderName, {
-        tone: 'info',
-        detail: previewOf(message),
-        onPress: () => router.push(link),
-      });
+      void pushService.present({ id: message.id, title: message.senderName, body: previewOf(message), link });
   });
   useServerEvent('thread.read', refreshCounts);
   useServerEvent('thread.updated', refreshThreads);

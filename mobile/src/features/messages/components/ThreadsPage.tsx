@@ -35,7 +35,7 @@ function ThreadRow({ thread }: { thread: Thread }) {
   const { id, other, subject, lastMessage, unreadCount, frozen, lastActivityAt } = thread;
   const mine = useAccount().id === lastMessage?.senderId;
   const lastWords = lastMessage ? `${mine ? 'You: ' : ''}${previewOf(lastMessage)}` : 'Say hello';
-  const preview = frozen ? 'This conversation has ended' : lastWords;
+  const preview = frozen ? 'Conversation ended' : lastWords;
   const unread = unreadCount > 0;
   return (
     <Card

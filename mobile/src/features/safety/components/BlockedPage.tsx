@@ -42,14 +42,14 @@ function BlockedCard({ person: { id, displayName, blockedAt } }: { person: Block
 
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-x-1 gap-y-2">
-      <View className="min-w-40 flex-1 flex-row items-center gap-3">
-        <Avatar name={displayName} />
+      <View className="min-w-28 flex-1 flex-row items-center gap-3">
+        <Avatar name={displayName} size={36} />
         <View className="flex-1">
           <Text strong numberOfLines={2}>
             {displayName}
           </Text>
           <Text variant="note" tone="second">
-            Since {showDay(blockedAt)}
+            {showDay(blockedAt)}
           </Text>
         </View>
       </View>

@@ -100,7 +100,8 @@ export function ReportForm({ subject: { targetType, targetId, userId, userName }
       }
     >
       <Text variant="callout" tone="second">
-        Moderators will see this {NOUNS[targetType]} as it is now. {userName} is never told who reported it.
+        Moderators will see this {NOUNS[targetType]}, even if it changes later. {userName} is never told who
+        reported it.
       </Text>
       {reason === 'threat' && <DangerNote />}
       <ChipsField
