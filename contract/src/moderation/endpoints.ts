@@ -199,6 +199,13 @@ const deskApi = {
 };
 
 const ownerApi = {
+  getOperatorContact: endpoint({
+    method: 'GET',
+    path: '/contact',
+    summary: 'Read how to reach the people who run this server',
+    access: 'public',
+    reply: z.object({ contact: z.string().nullable() }),
+  }),
   listOwnDecisions: endpoint({
     method: 'GET',
     path: '/me/decisions',

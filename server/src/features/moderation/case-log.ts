@@ -25,7 +25,7 @@ export const lockCaseOn = async (work: Work, target: Target) => (await lockCases
 export const caseById = async (work: Work, id: string) =>
   found((await work.db.select().from(cases).where(eq(cases.id, id)))[0], 'case');
 
-function titleOf(content: Evidence) {
+export function titleOf(content: Evidence) {
   if (content.kind === 'listing') return content.title;
   if (content.kind === 'market') return content.name;
   return content.kind === 'thread' ? `Messages from ${content.owner.displayName}` : content.owner.displayName;

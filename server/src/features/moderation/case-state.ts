@@ -37,6 +37,14 @@ export interface CaseState extends Matters {
   heldUntil: Date | null;
 }
 
+/** Which of those a decision answers. */
+export interface Settled {
+  voices: string[];
+  screening: boolean;
+  appealOf: string | null;
+  openedByStaff: boolean;
+}
+
 /** Stored in the log for good: add kinds and fields, and change none. */
 export type CaseEvent =
   | { kind: 'reported'; voice: string; reason: ReportReason }
@@ -55,14 +63,14 @@ export type CaseEvent =
       decisionId: string;
       outcome: Outcome;
       summary: string;
-      settles: { voices: string[]; screening: boolean; appealOf: string | null; openedByStaff: boolean };
+      settles: Settled;
     }
   | { kind: 'reversed'; decisionId: string; reopens: Complaint[]; openedByStaff: boolean }
   | { kind: 'noted' }
   | { kind: 'read' }
   | { kind: 'sealed' | 'unsealed'; key: string }
-  /** The account that it is about was deleted. */
-  | { kind: 'erased' };
+  /** The account that it is about was deleted. In a thread, the other side's appeals still wait. */
+  | { kind: 'erased'; appeals: Appeal[] };
 
 const NOTHING_WAITS: Matters = { complaints: [], screening: null, appeals: [], openedByStaff: false };
 const NO_LEASE = { heldBy: null, heldUntil: null };
@@ -134,7 +142,7 @@ function weighed(state: CaseState, event: CaseEvent): Partial<CaseState> | null 
         openedByStaff: state.openedByStaff || event.openedByStaff,
       };
     case 'erased':
-      return NOTHING_WAITS;
+      return { ...NOTHING_WAITS, appeals: event.appeals };
     default:
       return null;
   }

@@ -1,6 +1,9 @@
 import type { Feature } from '../../platform/feature';
+import { listeners } from './listeners';
+import { routes } from './routes';
+import { staffMailSweeps } from './staff-mail';
 
-export const moderationFeature: Feature = {};
+export const moderationFeature: Feature = { routes, listeners, sweeps: staffMailSweeps };
 
 export { fileReport, ownReport, ownReports, type NewReport } from './reports';
-export { listingEvidence, marketEvidence, userEvidence } from './snapshots';
+export { listingEvidence, marketEvidence, threadEvidence, userEvidence } from './snapshots';

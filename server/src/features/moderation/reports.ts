@@ -8,6 +8,7 @@ import { conflict, found, notFound } from '../../platform/http/refusals';
 import type { Work } from '../../platform/work';
 import { blocks, holdAccounts } from '../accounts';
 import { caseFor, freeze, record } from './case-log';
+import { alertStaffOfThreat } from './staff-mail';
 import { cases, evidence, reportLinks, reports } from './tables';
 
 const MOST_REPEATS = 20;
@@ -122,6 +123,8 @@ export async function fileReport(work: Work, report: NewReport) {
   );
   const reported = await record(work, row, { kind: 'reported', voice, reason }, { by: reporter });
   await freeze(work, reported, content, id);
+  if (reason === 'threat' && !row.complaints.some(({ reasons }) => reasons.includes(reason)))
+    await alertStaffOfThreat(work, row.id);
   if (reason === 'blocked_user_back') await linkToBlocked(work, id, report);
   return ownReport(work, reporter.id, id);
 }

@@ -3,40 +3,92 @@ import { eq } from 'drizzle-orm';
 import type { Work } from '../../platform/work';
 import { userById, users } from '../accounts';
 import type { ListingRow } from '../listings';
-import { marketName, markets, spots } from '../markets';
+import { marketName, markets, spots, type MarketWords } from '../markets';
+import { latestMessages, threads, threadSides } from '../messages';
 
-export async function neighborById(work: Work, userId: string): Promise<Neighbor> {
+const MOST_MESSAGES = 500;
+
+export const neighborColumns = { id: users.id, displayName: users.displayName };
+
+async function neighborById(work: Work, userId: string): Promise<Neighbor> {
   const { id, displayName } = await userById(work, userId);
   return { id, displayName };
 }
 
-export async function listingEvidence(work: Work, listing: ListingRow): Promise<EvidenceOf<'listing'>> {
+export function listingContent(listing: ListingRow, owner: Neighbor): EvidenceOf<'listing'> {
   const { type, title, description, categoryId, priceCents, unit, photos } = listing;
   const { ingredients, allergens, plotTerms, area } = listing;
-  return {
-    kind: 'listing',
-    owner: await neighborById(work, listing.ownerId),
-    ...{ type, title, description, categoryId, priceCents, unit, photos },
-    ...{ ingredients, allergens, plotTerms, area },
-  };
+  const offer = { type, title, description, categoryId, priceCents, unit, photos };
+  return { kind: 'listing', owner, ...offer, ingredients, allergens, plotTerms, area };
 }
 
+export const listingEvidence = async (work: Work, listing: ListingRow) =>
+  listingContent(listing, await neighborById(work, listing.ownerId));
+
+/** What the public sees of a Market, or with `held`, what it would see if those words were approved. */
 export async function marketEvidence(
   work: Work,
   marketId: string,
+  held?: MarketWords,
 ): Promise<EvidenceOf<'market'> | undefined> {
   const [market] = await work.db
-    .select({
-      name: marketName,
-      story: markets.story,
-      paymentHandles: markets.paymentHandles,
-      owner: { id: users.id, displayName: users.displayName },
-    })
+    .select({ row: markets, name: marketName, owner: neighborColumns })
     .from(markets)
     .innerJoin(users, eq(users.id, markets.ownerId))
     .where(eq(markets.id, marketId));
+  if (!market) return undefined;
+  const { story, coverKey } = held ?? market.row;
   const places = await work.db.select({ label: spots.label }).from(spots).where(eq(spots.marketId, marketId));
-  return market && { kind: 'market', ...market, photos: [], labels: places.map(({ label }) => label) };
+  return {
+    kind: 'market',
+    owner: market.owner,
+    name: held?.name ?? market.name,
+    story,
+    photos: coverKey ? [coverKey] : [],
+    paymentHandles: market.row.paymentHandles,
+    labels: places.map(({ label }) => label),
+  };
+}
+
+/** The accused's own latest messages are always in it, so that neither side can bury the other's under a flood. */
+export async function threadEvidence(
+  work: Work,
+  threadId: string,
+  accusedId: string,
+): Promise<EvidenceOf<'thread'>> {
+  const sides = await work.db
+    .select({ person: neighborColumns, role: threadSides.role, thread: threads })
+    .from(threadSides)
+    .innerJoin(users, eq(users.id, threadSides.userId))
+    .innerJoin(threads, eq(threads.id, threadSides.threadId))
+    .where(eq(threadSides.threadId, threadId));
+  const opening = sides
+    .filter(({ role, thread }) => role === 'buyer' && thread.opening)
+    .map(({ person, thread }) => ({
+      seq: 0,
+      sender: person,
+      text: thread.opening,
+      sentAt: thread.createdAt.toISOString(),
+    }));
+
+  const sent = [];
+  for (const { person } of sides) {
+    for (const { seq, kind, text, createdAt } of await latestMessages(
+      work,
+      threadId,
+      MOST_MESSAGES,
+      person.id,
+    )) {
+      const shown = kind === 'address' ? '[Delivery address]' : text;
+      sent.push({ seq, sender: person, text: shown, sentAt: createdAt.toISOString() });
+    }
+  }
+  return {
+    kind: 'thread',
+    owner: await neighborById(work, accusedId),
+    photos: [],
+    messages: [...opening, ...sent.sort((a, b) => a.seq - b.seq)],
+  };
 }
 
 export const userEvidence = async (

@@ -23,6 +23,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../../platform/db/columns';
 import { mentionsUser, ownedByUser, users } from '../accounts/tables';
+import type { markets, MarketWords } from '../markets/tables';
 import type { Appeal, CaseEvent, Complaint, Screening } from './case-state';
 
 /** Written out, so that a query's condition matches its partial index. */
@@ -113,7 +114,7 @@ export const caseLog = pgTable(
 /** What a decision took, so that reversing it can put that back. */
 export interface Taken {
   listing?: { status: ListingStatus; statusReason: string | null; contentVersion: number };
-  market?: { name: string | null; story: string; paymentHandles: { label: string; value: string }[] };
+  market?: Pick<typeof markets.$inferSelect, keyof MarketWords | 'heldWords' | 'removedWords' | 'wordsVersion'>;
 }
 
 export const decisions = pgTable(
@@ -140,6 +141,7 @@ export const decisions = pgTable(
   },
   (table) => [unique().on(table.caseId, table.version), index().on(table.subjectId, table.createdAt)],
 );
+export type DecisionRow = typeof decisions.$inferSelect;
 
 export const reports = pgTable(
   'reports',
