@@ -17,6 +17,7 @@ export {
 export { statusAt, type LifeStep } from './life-cycle';
 export { chordFrom, listingWithin } from './nearby';
 export { onShelf } from './own-listings';
+export { permitExpired } from './permits';
 export { editListing, postListing, type ListingEdit } from './posting';
 export { listingById, listingsByIds, presentListings, type ShownListing } from './present';
 export { listingColumns, type ListingRow } from './row';

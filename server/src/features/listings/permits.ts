@@ -12,14 +12,16 @@ import { listings, permits } from './tables';
 /** A permit lasts through its last day in every US time zone. */
 const earliestUsDay = (now: Date) => subHours(now, 11).toISOString().slice(0, 10);
 
+export const permitExpired = ({ expiresOn }: { expiresOn?: string | null }, now: Date) =>
+  Boolean(expiresOn && expiresOn < earliestUsDay(now));
+
 export async function addPermit(
   work: Work,
   ownerId: string,
   staged: StagedFile,
   { categoryId, expiresOn }: { categoryId: CategoryId; expiresOn?: string },
 ) {
-  if (expiresOn && expiresOn < earliestUsDay(work.now))
-    throw invalid({ expiresOn: 'That permit has already expired' });
+  if (permitExpired({ expiresOn }, work.now)) throw invalid({ expiresOn: 'That permit has already expired' });
   const { key, contentType } = await keepFile(work, ownerId, staged);
   const permit = {
     ownerId,
@@ -47,7 +49,7 @@ export async function requireOwnPermits(work: Work, ownerId: string, ids: string
     .from(permits)
     .where(and(inArray(permits.id, ids), eq(permits.ownerId, ownerId)));
   if (own.length < ids.length) throw invalid({ permitIds: 'Choose one of your own permits' });
-  if (own.some(({ expiresOn }) => expiresOn && expiresOn < earliestUsDay(work.now))) {
+  if (own.some((permit) => permitExpired(permit, work.now))) {
     throw invalid({ permitIds: 'That permit has expired. Upload the new one' });
   }
 }

@@ -6,5 +6,5 @@ export const messagesFeature: Feature = { routes, socketMessages, listeners };
 
 export { latestMessages, whereaboutsSentTo } from './reading';
 export { postMessage } from './sending';
-export { threads } from './tables';
+export { threads, threadSides } from './tables';
 export { openThread, threadSeenBy } from './threads';

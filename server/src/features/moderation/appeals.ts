@@ -42,7 +42,11 @@ async function penaltiesOf(work: Work, userId: string, where: SQL | undefined) {
   }));
 }
 
-export async function ownDecisions(work: Work, userId: string, query: { listingId?: string; cursor?: string }) {
+export async function ownDecisions(
+  work: Work,
+  userId: string,
+  query: { listingId?: string; cursor?: string },
+) {
   const after = readCursor(query.cursor, TimeAndId);
   const where = and(
     query.listingId ? and(eq(cases.targetType, 'listing'), eq(cases.targetId, query.listingId)) : undefined,
@@ -60,7 +64,12 @@ export async function appeal(work: Work, owner: Neighbor, id: string, text: stri
   if (!decision.canAppeal) throw conflict('already_appealed', 'You have already appealed this decision.');
 
   await work.db.update(decisions).set({ appealText: text }).where(eq(decisions.id, id));
-  await record(work, row, { kind: 'appealed', decisionId: id, deciderId: decision.moderatorId }, { by: owner, text });
+  await record(
+    work,
+    row,
+    { kind: 'appealed', decisionId: id, deciderId: decision.moderatorId },
+    { by: owner, text },
+  );
   return found(await ownDecision(), 'decision');
 }
 

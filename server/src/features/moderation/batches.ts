@@ -9,7 +9,11 @@ import { requireMayTake } from './recusal';
 import { cases, reports, type DecisionRow } from './tables';
 
 /** One transaction, so a listing that changed or that a colleague holds refuses the whole batch. */
-export async function decideBatch(work: Work, moderator: Neighbor, { cases: chosen, ...ruling }: BatchVerdict) {
+export async function decideBatch(
+  work: Work,
+  moderator: Neighbor,
+  { cases: chosen, ...ruling }: BatchVerdict,
+) {
   const made: DecisionRow[] = [];
   for (const [id, version] of new Map(chosen.map(({ id, version }) => [id, version]))) {
     const locked = await lockForDecision(work, moderator, id, version);

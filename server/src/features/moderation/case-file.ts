@@ -12,7 +12,7 @@ import { outcomesFor } from './outcomes';
 import { personWithHistory, staffDecisions, staffReports } from './people';
 import { BY_URGENCY, caseSummaries, caseSummary, type Summary } from './queue';
 import { mayTake, requireMayRead } from './recusal';
-import { listingContent, neighborColumns, threadEvidence } from './snapshots';
+import { listingContent, neighborColumns, threadAsItStands } from './snapshots';
 import { caseLog, cases, decisions, evidence, IN_LANE, reportLinks, reports } from './tables';
 import { presentEntry } from './wording';
 
@@ -39,7 +39,7 @@ async function currentState(work: Work, row: Summary, content: Content) {
   if (!row.ownerId) return null;
   if (row.targetType !== 'thread') return presentState(work, row, content);
   // Once its reports are answered, what the two go on to say is private again.
-  return row.complaints.length > 0 ? threadEvidence(work, row.targetId, row.ownerId) : null;
+  return row.complaints.length > 0 ? threadAsItStands(work, row.targetId, row.ownerId) : null;
 }
 
 async function sealedAmong({ db }: Work, keys: string[]) {
@@ -66,7 +66,12 @@ async function linkedAccounts(work: Work, moderatorId: string, ownerId: string) 
 }
 
 /** Only listings with the same permits, since a batch does not show each one's. */
-async function waitingBatch(work: Work, moderatorId: string, { id, owner, screening }: Summary, { listing }: Content) {
+async function waitingBatch(
+  work: Work,
+  moderatorId: string,
+  { id, owner, screening }: Summary,
+  { listing }: Content,
+) {
   if (!owner || !screening || !listing) return [];
   const rows = await work.db
     .select({ row: cases, other: listingColumns })

@@ -55,7 +55,9 @@ export async function lockForDecision(work: Work, moderator: Neighbor, id: strin
 async function closeReports(work: Work, decision: DecisionRow, voices: string[]) {
   const dismissed = decision.outcome === 'dismiss';
   const action = decision.removed ? 'removed what you reported' : 'took action on what you reported';
-  const news = dismissed ? 'A moderator reviewed it and took no action.' : `A moderator ${action}. Thank you.`;
+  const news = dismissed
+    ? 'A moderator reviewed it and took no action.'
+    : `A moderator ${action}. Thank you.`;
   const closed = await work.db
     .update(reports)
     .set({
@@ -96,13 +98,16 @@ export async function applyRuling(
 ) {
   const { outcome, reason, userId } = ruling;
   const outcomes = outcomesFor(row, { alreadyRemoved: alreadyRemoved(content) });
-  if (!outcomes.includes(outcome)) throw invalid({ outcome: `For this case, choose ${oneOf.format(outcomes)}` });
+  if (!outcomes.includes(outcome))
+    throw invalid({ outcome: `For this case, choose ${oneOf.format(outcomes)}` });
 
   const waiting = await openReportsOn(work, row.id);
   if (userId && userId !== row.ownerId && !waiting.some(({ accusedId }) => accusedId === userId))
     throw invalid({ userId: 'This case is not about that person' });
   const about = userId ?? row.ownerId;
-  const answered = waiting.filter(({ accusedId }) => accusedId === about || (outcome === 'dismiss' && !userId));
+  const answered = waiting.filter(
+    ({ accusedId }) => accusedId === about || (outcome === 'dismiss' && !userId),
+  );
   const settles = settledBy(row, outcome, onlyVoices ?? [...new Set(answered.map(({ voice }) => voice))]);
   if (onlyVoices) settles.openedByStaff = false;
   const appealed = settles.appealOf ? await decisionById(work, settles.appealOf) : undefined;

@@ -29,7 +29,8 @@ export async function namePersonalAccount(work: Work, moderatorId: string, email
   return staffProfile(work, moderatorId);
 }
 
-export const listStockReasons = ({ db }: Work) => db.select().from(stockReasons).orderBy(stockReasons.position);
+export const listStockReasons = ({ db }: Work) =>
+  db.select().from(stockReasons).orderBy(stockReasons.position);
 
 export async function addStockReason({ db }: Work, wording: Wording) {
   if ((await db.$count(stockReasons)) >= MOST_STOCK_REASONS)

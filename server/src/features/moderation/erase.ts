@@ -50,7 +50,10 @@ async function eraseCasesAbout(work: Work, leaver: User, rows: CaseRow[]) {
     .update(notices)
     .set({ body: 'It was about a listing whose seller has since deleted their account.' })
     .where(
-      and(eq(notices.kind, FOOD_WARNING), sql`${notices.link} = any(${sql.param(ids.map(foodWarningLink))}::text[])`),
+      and(
+        eq(notices.kind, FOOD_WARNING),
+        sql`${notices.link} = any(${sql.param(ids.map(foodWarningLink))}::text[])`,
+      ),
     );
 }
 
@@ -62,7 +65,9 @@ async function sayingsOf({ db }: Work, leaver: User) {
     .leftJoin(evidence, eq(evidence.reportId, reports.id))
     .where(eq(reports.reporterId, leaver.id));
   const messages = filed.flatMap(({ content }) => (content?.kind === 'thread' ? content.messages : []));
-  const written = [...filed, ...messages.filter(({ sender }) => sender?.id === leaver.id)].map(({ text }) => text);
+  const written = [...filed, ...messages.filter(({ sender }) => sender?.id === leaver.id)].map(
+    ({ text }) => text,
+  );
   // A reply such as "no" is anyone's word.
   return [leaver.displayName, ...written.filter((text) => plainWords(text).length > 1 || text.length > 8)];
 }
@@ -76,7 +81,8 @@ async function eraseMentions(work: Work, leaver: User, touched: CaseRow[]) {
   const ids = touched.map(({ id }) => id);
   const quotes = quotesAnyOf(await sayingsOf(work, leaver));
   const marks = [leaver.id, leaver.email, leaver.marketId ?? leaver.id];
-  const identifies = (column: SQLWrapper) => or(...marks.map((mark) => sql`strpos(lower(${column}), ${mark}) > 0`));
+  const identifies = (column: SQLWrapper) =>
+    or(...marks.map((mark) => sql`strpos(lower(${column}), ${mark}) > 0`));
 
   const entries = await db
     .select()
@@ -114,17 +120,24 @@ export async function eraseNeighbor(work: Work, leaver: User) {
         eq(reports.accusedId, leaver.id),
         inArray(
           reports.id,
-          db.select({ id: reportLinks.reportId }).from(reportLinks).where(eq(reportLinks.earlierUserId, leaver.id)),
+          db
+            .select({ id: reportLinks.reportId })
+            .from(reportLinks)
+            .where(eq(reportLinks.earlierUserId, leaver.id)),
         ),
       ),
     );
   const caseIds = partIn.map(({ caseId }) => caseId);
   const rows = await lockCases(work, or(eq(cases.ownerId, leaver.id), among(cases.id, caseIds)));
-  const accusedIn = new Set(partIn.filter(({ accusedId }) => accusedId === leaver.id).map(({ caseId }) => caseId));
+  const accusedIn = new Set(
+    partIn.filter(({ accusedId }) => accusedId === leaver.id).map(({ caseId }) => caseId),
+  );
   const isAbout = ({ id, ownerId }: CaseRow) => ownerId === leaver.id || accusedIn.has(id);
   const touched = rows.filter((row) => !isAbout(row));
 
-  const voices = new Set(partIn.filter(({ reporterId }) => reporterId === leaver.id).map(({ voice }) => voice));
+  const voices = new Set(
+    partIn.filter(({ reporterId }) => reporterId === leaver.id).map(({ voice }) => voice),
+  );
   for (const row of touched) {
     const own = row.complaints.find(({ voice }) => voices.has(voice));
     if (own) await record(work, row, { kind: 'report_withdrawn', voice: own.voice });

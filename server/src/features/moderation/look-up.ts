@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../platform/work';
 import { users } from '../accounts';
-import { listings, resolveSearch } from '../listings';
+import { listingMentions, listings } from '../listings';
 import { markets } from '../markets';
 import { presentPerson, staffListings } from './people';
 
@@ -11,7 +11,7 @@ const AN_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const holds = (column: SQL | typeof users.email, text: string) =>
   sql`strpos(lower(${column}), lower(${text})) > 0`;
 
-async function conditionsFor(work: Work, typed: string) {
+function conditionsFor(work: Work, typed: string) {
   const id = AN_ID.exec(typed)?.[0];
   if (id) return { person: or(eq(users.id, id), eq(users.marketId, id)), listing: eq(listings.id, id) };
 
@@ -19,25 +19,27 @@ async function conditionsFor(work: Work, typed: string) {
     .select({ id: markets.ownerId })
     .from(markets)
     .where(holds(sql`${markets.name}`, typed));
-  const words = await resolveSearch(work, typed);
   return {
     person: or(
       holds(users.email, typed),
       holds(sql`${users.displayName}`, typed),
       inArray(users.id, ownersOfNamedMarkets),
     ),
-    listing: words ? sql`${listings.search} @@ ${words}::tsquery` : sql`false`,
+    listing: listingMentions([typed]),
   };
 }
 
 /** Finds people and listings in any state. A pasted link finds what it opens. */
 export async function lookUp(work: Work, typed: string) {
-  const { person, listing } = await conditionsFor(work, typed);
+  const { person, listing } = conditionsFor(work, typed);
   const people = await work.db
     .select()
     .from(users)
     .where(and(eq(users.role, 'neighbor'), person))
-    .orderBy(desc(sql`lower(${typed}) in (${users.email}, lower(${users.displayName}))`), desc(users.createdAt))
+    .orderBy(
+      desc(sql`lower(${typed}) in (${users.email}, lower(${users.displayName}))`),
+      desc(users.createdAt),
+    )
     .limit(MOST_FOUND);
   return {
     people: people.map((user) => presentPerson(user, work.now)),

@@ -32,7 +32,8 @@ export function outcomesFor(state: Case, { alreadyRemoved }: { alreadyRemoved: b
 export function settledBy(state: Case, outcome: Outcome, voices: string[]): Settled {
   const onAppeal = outcome === 'uphold' || outcome === 'overturn';
   // A Market's reports are about its public words, and its screening about other ones.
-  const onReports = outcome === 'reject' ? state.targetType === 'listing' : !onAppeal && outcome !== 'approve';
+  const onReports =
+    outcome === 'reject' ? state.targetType === 'listing' : !onAppeal && outcome !== 'approve';
   return {
     voices: onReports ? voices : [],
     openedByStaff: onReports,

@@ -51,7 +51,9 @@ export async function caseSummaries(
       owner: row.ownerId && ownerName ? { id: row.ownerId, displayName: ownerName } : null,
       status: row.open ? ('open' as const) : ('closed' as const),
       reporterCount: row.complaints.length,
-      reasons: REPORT_REASONS.filter((reason) => row.complaints.some(({ reasons }) => reasons.includes(reason))),
+      reasons: REPORT_REASONS.filter((reason) =>
+        row.complaints.some(({ reasons }) => reasons.includes(reason)),
+      ),
       appealed: row.appeals.length > 0,
       aging: row.open && row.openedAt <= agingSince(work.now),
       lease: holder && row.heldUntil ? { holder, until: row.heldUntil } : null,

@@ -45,7 +45,12 @@ export async function reverseDecision(work: Work, moderator: Neighbor, id: strin
     reopens: reopened.map(({ voice, reason }) => ({ voice, reasons: [reason] })),
     openedByStaff: reopened.length === 0 && !restored.screening,
   };
-  const reversed = await record(work, restored, { kind: 'reversed', ...event }, { by: moderator, text: reason });
+  const reversed = await record(
+    work,
+    restored,
+    { kind: 'reversed', ...event },
+    { by: moderator, text: reason },
+  );
   await turnToAccused(work, reversed);
 
   await tellReporters(work, reopened, 'A moderator is looking at it again.');

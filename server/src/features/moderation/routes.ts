@@ -46,18 +46,24 @@ export const routes = [
   }),
   route(api.openCase, (work, { user, body }) => summarize(work, user, openCase(work, user, body))),
   route(api.getCase, (work, { user, params }) => caseFile(work, user, params.id)),
-  route(api.listCaseLog, (work, { user, params, query }) => caseLogPage(work, user.id, params.id, query.cursor)),
+  route(api.listCaseLog, (work, { user, params, query }) =>
+    caseLogPage(work, user.id, params.id, query.cursor),
+  ),
   route(api.leaseCase, (work, { user, params }) => summarize(work, user, takeOrRenew(work, user, params.id))),
   route(api.releaseCase, (work, { user, params }) => summarize(work, user, release(work, user, params.id))),
   route(api.addCaseNote, (work, { user, params, body }) =>
     summarize(work, user, addNote(work, user, params.id, body.text)),
   ),
-  route(api.sealPhoto, (work, { user, params, body }) => summarize(work, user, sealPhoto(work, user, params.id, body))),
+  route(api.sealPhoto, (work, { user, params, body }) =>
+    summarize(work, user, sealPhoto(work, user, params.id, body)),
+  ),
 
   route(api.decideCase, async (work, { user, params, body }) =>
     decided(work, user, await decideCase(work, user, params.id, body)),
   ),
-  route(api.decideBatch, async (work, { user, body }) => allDecided(work, user, await decideBatch(work, user, body))),
+  route(api.decideBatch, async (work, { user, body }) =>
+    allDecided(work, user, await decideBatch(work, user, body)),
+  ),
   route(api.dismissReporter, async (work, { user, params, body }) =>
     allDecided(work, user, await dismissReporter(work, user, params.id, body)),
   ),
@@ -68,7 +74,9 @@ export const routes = [
   route(api.staffLookUp, (work, { query }) => lookUp(work, query.q)),
   route(api.getPersonFile, (work, { user, params }) => personFile(work, user.id, params.id)),
   route(api.getStaffProfile, (work, { user }) => staffProfile(work, user.id)),
-  route(api.namePersonalAccount, (work, { user, body }) => namePersonalAccount(work, user.id, body.personalEmail)),
+  route(api.namePersonalAccount, (work, { user, body }) =>
+    namePersonalAccount(work, user.id, body.personalEmail),
+  ),
   route(api.listStockReasons, async (work) => wholeList(await listStockReasons(work))),
   route(api.addStockReason, (work, { body }) => addStockReason(work, body)),
   route(api.updateStockReason, (work, { params, body }) => updateStockReason(work, params.id, body)),

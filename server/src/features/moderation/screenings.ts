@@ -24,7 +24,11 @@ export async function screenMarket(work: Work, { id, heldWords }: MarketRow) {
   if (heldWords?.status !== 'pending') return;
   const content = found(await marketEvidence(work, id, heldWords), 'Market');
   const row = await caseFor(work, id, content);
-  await freeze(work, await record(work, row, { kind: 'screened', flag: heldWords.reason, perishable: false }), content);
+  await freeze(
+    work,
+    await record(work, row, { kind: 'screened', flag: heldWords.reason, perishable: false }),
+    content,
+  );
 }
 
 /** Raises the version of an open case, so that nobody decides on words that they have not seen. */
@@ -55,6 +59,8 @@ export const screeningListeners = [
   }),
 
   marketWordsChanged.on((work, { after }) =>
-    after.heldWords ? screenMarket(work, after) : noteEdit(work, { targetType: 'market', targetId: after.id }),
+    after.heldWords
+      ? screenMarket(work, after)
+      : noteEdit(work, { targetType: 'market', targetId: after.id }),
   ),
 ];

@@ -4,7 +4,7 @@ import type { Work } from '../../platform/work';
 import { userById, users } from '../accounts';
 import type { ListingRow } from '../listings';
 import { marketName, markets, spots, type MarketWords } from '../markets';
-import { latestMessages, threads, threadSides } from '../messages';
+import { latestMessages, threadSides } from '../messages';
 
 const MOST_MESSAGES = 500;
 
@@ -50,54 +50,28 @@ export async function marketEvidence(
   };
 }
 
-/** The accused's own latest messages are always in it, so that neither side can bury the other's under a flood. */
-export async function threadEvidence(
+export async function threadAsItStands(
   work: Work,
   threadId: string,
   accusedId: string,
 ): Promise<EvidenceOf<'thread'>> {
   const sides = await work.db
-    .select({ person: neighborColumns, role: threadSides.role, thread: threads })
+    .select(neighborColumns)
     .from(threadSides)
     .innerJoin(users, eq(users.id, threadSides.userId))
-    .innerJoin(threads, eq(threads.id, threadSides.threadId))
     .where(eq(threadSides.threadId, threadId));
-  const opening = sides
-    .filter(({ role, thread }) => role === 'buyer' && thread.opening)
-    .map(({ person, thread }) => ({
-      seq: 0,
-      sender: person,
-      text: thread.opening,
-      sentAt: thread.createdAt.toISOString(),
-    }));
-
-  const sent = [];
-  for (const { person } of sides) {
-    for (const { seq, kind, text, createdAt } of await latestMessages(
-      work,
-      threadId,
-      MOST_MESSAGES,
-      person.id,
-    )) {
-      const shown = kind === 'address' ? '[Delivery address]' : text;
-      sent.push({ seq, sender: person, text: shown, sentAt: createdAt.toISOString() });
-    }
-  }
-  return {
-    kind: 'thread',
-    owner: await neighborById(work, accusedId),
-    photos: [],
-    messages: [...opening, ...sent.sort((a, b) => a.seq - b.seq)],
-  };
+  const messages = (await latestMessages(work, threadId, MOST_MESSAGES)).map((message) => ({
+    seq: message.seq,
+    sender: sides.find(({ id }) => id === message.senderId) ?? null,
+    text: message.kind === 'address' ? '[Delivery address]' : message.text,
+    sentAt: message.createdAt.toISOString(),
+  }));
+  return { kind: 'thread', owner: await neighborById(work, accusedId), photos: [], messages };
 }
 
-export const userEvidence = async (
-  work: Work,
-  userId: string,
-  requests: EvidenceOf<'user'>['requests'] = [],
-): Promise<EvidenceOf<'user'>> => ({
+export const userEvidence = async (work: Work, userId: string): Promise<EvidenceOf<'user'>> => ({
   kind: 'user',
   owner: await neighborById(work, userId),
   photos: [],
-  requests,
+  requests: [],
 });

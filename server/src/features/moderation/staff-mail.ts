@@ -73,7 +73,9 @@ async function sendDigests(work: Work) {
     .update(moderators)
     .set({ digestSentAt: now })
     .from(users)
-    .where(and(eq(users.id, userId), or(isNull(digestSentAt), lt(digestSentAt, subMinutes(now, DIGEST_MINUTES)))))
+    .where(
+      and(eq(users.id, userId), or(isNull(digestSentAt), lt(digestSentAt, subMinutes(now, DIGEST_MINUTES)))),
+    )
     .returning({ to: users.email, id: userId });
   for (const { to, id } of due) {
     try {

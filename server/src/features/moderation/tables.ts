@@ -114,7 +114,10 @@ export const caseLog = pgTable(
 /** What a decision took, so that reversing it can put that back. */
 export interface Taken {
   listing?: { status: ListingStatus; statusReason: string | null; contentVersion: number };
-  market?: Pick<typeof markets.$inferSelect, keyof MarketWords | 'heldWords' | 'removedWords' | 'wordsVersion'>;
+  market?: Pick<
+    typeof markets.$inferSelect,
+    keyof MarketWords | 'heldWords' | 'removedWords' | 'wordsVersion'
+  >;
 }
 
 export const decisions = pgTable(

@@ -1,6 +1,13 @@
 import { categoryOf, plainWords, type CategoryId } from '@market/contract';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
-import { DESCRIBED_THINGS, FORBIDDEN_GOODS, HARMLESS_NAMES, REGULATED_GOODS, THREATS } from './word-lists';
+import {
+  ALCOHOL,
+  DESCRIBED_THINGS,
+  FORBIDDEN_GOODS,
+  HARMLESS_NAMES,
+  REGULATED_GOODS,
+  THREATS,
+} from './word-lists';
 
 const anyOf = (phrases: string[]) => `\\b(?:${phrases.join('|')})s?\\b`;
 const namedAsItself = (goods: string[]) => `${anyOf(goods)}(?! ${anyOf(DESCRIBED_THINGS)})`;
@@ -9,7 +16,7 @@ const HARMLESS = new RegExp(anyOf(HARMLESS_NAMES), 'g');
 // "Tomatoes for salsa" and "grapes for making wine" name a use, not an offer.
 const A_USE = /\bfor (?:making |your |homemade )?\w+(?: (?:or|and) \w+)?/g;
 const REGULATED = new RegExp(namedAsItself(REGULATED_GOODS));
-const FORBIDDEN = new RegExp(namedAsItself(FORBIDDEN_GOODS));
+const FORBIDDEN = new RegExp(`${anyOf(FORBIDDEN_GOODS)}|${namedAsItself(ALCOHOL)}`);
 const THREAT = new RegExp(anyOf(THREATS));
 const profanity = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 

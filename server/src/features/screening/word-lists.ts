@@ -12,10 +12,15 @@ export const REGULATED_GOODS = list(`
   kombucha, juice, cider, lemonade, soup, broth, tamale, empanada, dumpling, casserole, lasagna, sandwich, hummus,
   soap, lotion, balm, salve, shampoo, deodorant, tincture, bath bomb, bath salt, sugar scrub`);
 
+/** Forbidden whatever follows: "cannabis seeds" are no more allowed than cannabis. */
 export const FORBIDDEN_GOODS = list(`
-  raw milk, raw goat milk, raw goats milk, raw cow milk, raw cows milk, unpasteurized milk, alcohol, beer, wine,
-  mead, moonshine, liquor, liqueur, whiskey, vodka, tequila, limoncello, hard cider, homebrew, cannabis, marijuana,
-  thc, cbd, kush, ganja, delta 8, psilocybin, magic mushroom`);
+  raw milk, raw goat milk, raw goats milk, raw cow milk, raw cows milk, raw sheep milk, raw sheeps milk,
+  unpasteurized milk, unpasteurised milk, moonshine, cannabis, marijuana, thc, cbd, kush, ganja, delta 8,
+  psilocybin, magic mushroom`);
+
+/** Forbidden too, but these words often only describe: "wine grapes", "beer stein". */
+export const ALCOHOL = list(`
+  alcohol, beer, wine, mead, liquor, liqueur, whiskey, whisky, vodka, tequila, limoncello, hard cider, homebrew`);
 
 export const THREATS = list('kill you, hurt you, kill yourself, know where you live');
 
@@ -32,5 +37,6 @@ export const DESCRIBED_THINGS = list(`
 /** Everyday names that hold a listed word. */
 export const HARMLESS_NAMES = list(`
   bread and butter cucumber, lemon balm, bee balm, root beer, ginger beer, wine vinegar, cider vinegar, alcohol free,
-  no alcohol, wine cap, milk thistle, hen and chicken, hens and chicken, easter egg radish, easter egg radishes,
+  no alcohol, for making wine, for wine making, for making beer, moonshine yarrow, wine cap,
+  milk thistle, hen and chicken, hens and chicken, easter egg radish, easter egg radishes,
   pussy willow, cocks comb, rape seed, broccoli rape, kaffir lime, black eyed susan, shit ake, sexed, cum laude`);
