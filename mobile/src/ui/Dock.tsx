@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/theme';
 import { Icon } from './Icon';
@@ -16,6 +16,7 @@ interface Props extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
 
 export function Dock({ state, navigation, tabs, onPost }: Props) {
   const { bottom } = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < 360;
   if (useKeyboardOpen()) return null;
   const current = state.routes[state.index]?.name;
 
@@ -23,11 +24,11 @@ export function Dock({ state, navigation, tabs, onPost }: Props) {
     <View
       role="navigation"
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: Math.max(bottom, 16) }}
+      className="absolute inset-x-0 items-center"
+      style={{ bottom: Math.max(bottom, 16), paddingHorizontal: narrow ? 6 : 16 }}
     >
       <View
-        className="h-[58px] w-full max-w-md flex-row items-center gap-1 rounded-full border border-line bg-card px-1.5"
+        className="h-[58px] w-full max-w-md flex-row items-center gap-1 rounded-full border border-line-strong bg-card px-1.5"
         style={shadows.dock}
       >
         <View role="tablist" className="flex-1 flex-row">

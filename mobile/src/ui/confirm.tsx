@@ -42,7 +42,7 @@ export function ConfirmHost() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = open;
   return (
     <Overlay label={title} onDismiss={() => answer(false)}>
-      <View className="m-auto max-h-[85%] w-[88%] max-w-sm rounded-2xl bg-card">
+      <View className="m-auto max-h-[85%] w-[88%] max-w-sm rounded-2xl border border-line-strong bg-card">
         <ScrollView contentContainerClassName="gap-2 p-6">
           <Heading>{title}</Heading>
           {message ? (

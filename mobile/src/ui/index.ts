@@ -9,6 +9,7 @@ export { BareInput, FieldFrame, FieldNote, Input, SearchBox } from './form/Input
 export * from './form/typed-fields';
 export * from './form/use-form';
 export * from './Icon';
+export { MonthCalendar } from './MonthCalendar';
 export { PagedList } from './PagedList';
 export * from './rows';
 export { ActionBar, COLUMN, COLUMN_WIDTH, Screen, TabHeaderIcons, useFootClearance } from './Screen';

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Calendar } from 'react-native-calendars';
 import { dayNotation, decimalNotation, dollarNotation, wholeNotation, type Notation } from '@/lib';
-import { typefaces, usePalette, useScheme } from '@/theme';
 import { IconButton } from '../Button';
-import { Icon } from '../Icon';
+import { MonthCalendar } from '../MonthCalendar';
 import { Sheet } from '../Sheet';
 import { Input, type InputOptions } from './Input';
 import type { Bound } from './use-form';
@@ -60,35 +58,6 @@ export function NumberField<V extends FieldValues, O>({
     <TypedField
       notation={decimal ? decimalNotation : wholeNotation}
       inputMode={decimal ? 'decimal' : 'numeric'}
-      {...props}
-    />
-  );
-}
-
-/** react-native-calendars in the app's look. */
-export function MonthCalendar(props: React.ComponentProps<typeof Calendar>) {
-  const palette = usePalette();
-  return (
-    <Calendar
-      // It reads its theme once.
-      key={useScheme()}
-      hideExtraDays
-      renderArrow={(side) => (
-        <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} tone="action" />
-      )}
-      theme={{
-        calendarBackground: palette.card,
-        dayTextColor: palette.ink,
-        monthTextColor: palette.ink,
-        textSectionTitleColor: palette.second,
-        textDisabledColor: palette.faint,
-        todayTextColor: palette['action-ink'],
-        selectedDayBackgroundColor: palette.action,
-        selectedDayTextColor: palette.white,
-        textDayFontFamily: typefaces.regular,
-        textDayHeaderFontFamily: typefaces.regular,
-        textMonthFontFamily: typefaces.strong,
-      }}
       {...props}
     />
   );

@@ -80,12 +80,7 @@ export function FilterBar() {
     <View className="gap-1 pb-1">
       <View className="flex-row items-center gap-2 px-4">
         <View className="flex-1">
-          <SearchBox
-            label="Search listings"
-            placeholder="Search tomatoes, eggs, soap…"
-            value={text}
-            onChange={(typed) => setFilters({ text: typed })}
-          />
+          <SearchBox label="Search listings" value={text} onChange={(typed) => setFilters({ text: typed })} />
         </View>
         <View>
           <IconButton

@@ -33,6 +33,7 @@ const opening = ({ listing, onPress }: Props) => ({
 export const ListingCard = memo(function ListingCard(props: Props) {
   const { listing } = props;
   const photos = listing.photos.length;
+  const priced = listing.type !== 'wanted' && listing.type !== 'trade';
   return (
     <Card flush {...opening(props)}>
       <View>
@@ -51,8 +52,8 @@ export const ListingCard = memo(function ListingCard(props: Props) {
         )}
       </View>
       <View className="gap-0.5 p-4">
-        <Price listing={listing} />
-        <Text strong numberOfLines={2}>
+        {priced && <Price listing={listing} />}
+        <Text strong variant={priced ? 'body' : 'heading'} numberOfLines={2}>
           {listing.title}
         </Text>
         <View className="mt-1.5 flex-row flex-wrap gap-x-4 gap-y-1">

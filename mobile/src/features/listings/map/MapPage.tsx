@@ -74,12 +74,14 @@ function SpotSheet({ pin: { spotId, bounds }, onClose }: { pin: MapPin; onClose:
       {alone ? (
         <ListingCard listing={first} onPress={() => open(first.id)} />
       ) : (
-        <PagedList
-          query={listings}
-          renderItem={(listing) => <ListingRow listing={listing} onPress={() => open(listing.id)} />}
-          skeleton={<ListingSkeletons rows />}
-          empty={<EmptyView icon="leaf-outline" title="These listings have ended" />}
-        />
+        <View className="flex-1 bg-page pt-2">
+          <PagedList
+            query={listings}
+            renderItem={(listing) => <ListingRow listing={listing} onPress={() => open(listing.id)} />}
+            skeleton={<ListingSkeletons rows />}
+            empty={<EmptyView icon="leaf-outline" title="These listings have ended" />}
+          />
+        </View>
       )}
     </Sheet>
   );

@@ -1,9 +1,9 @@
-import { api, type OwnSpot } from '@market/contract';
+import { api, mentionsStreetAddress, type OwnSpot } from '@market/contract';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { setCached, useApiMutation } from '@/api';
 import { useAccount } from '@/auth';
-import { Button, FormProblem, Sheet, Text, TextField, useSchemaForm } from '@/ui';
+import { Button, Callout, FormProblem, Sheet, Text, TextField, useSchemaForm } from '@/ui';
 import { PinPicker } from './PinPicker';
 
 interface Props {
@@ -21,7 +21,7 @@ function OpenSpotSheet({ onClose, onCreated }: Omit<Props, 'open'>) {
     label: 'Porch pickup',
     zip: useAccount().zip,
   });
-  const [zip, lat, lng] = useWatch({ control, name: ['zip', 'lat', 'lng'] });
+  const [label, zip, lat, lng] = useWatch({ control, name: ['label', 'zip', 'lat', 'lng'] });
   const create = useApiMutation(api.createSpot, { invalidates: [api.listSpots] });
 
   const save = submit(async (body) => {
@@ -58,6 +58,12 @@ function OpenSpotSheet({ onClose, onCreated }: Omit<Props, 'open'>) {
           className="flex-1"
         />
       </View>
+      {mentionsStreetAddress(label) && (
+        <Callout
+          tone="warning"
+          message="This looks like a street address, and everyone can read a spot's name."
+        />
+      )}
       <PinPicker
         zip={zip}
         value={lat === undefined || lng === undefined ? null : { lat, lng }}

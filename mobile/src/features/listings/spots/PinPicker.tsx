@@ -65,7 +65,7 @@ function PinOnMap({
 }: Omit<Props, 'zip'> & { center: Point; area: string }) {
   const color = usePalette().danger;
   const [focus, setFocus] = useState(value && milesBetween(value, center) < BY_THE_ZIP_MI ? value : center);
-  const frame = useMemo(() => boundsAround(focus, 3), [focus]);
+  const frame = useMemo(() => boundsAround(focus, 5), [focus]);
 
   function moveTo(point: Point) {
     setFocus(point);
