@@ -69,3 +69,26 @@ export const aListing = ({ ownerId = newId(), ...changes } = {}) => ({
   createdAt: new Date().toISOString(),
   ...changes,
 });
+
+export const aMarket = ({ id = newId(), ownerId = newId(), ...changes } = {}) => ({
+  id,
+  ownerId,
+  owner: { id: ownerId, displayName: 'Ben' },
+  name: 'Maple Farm',
+  story: '',
+  coverKey: null,
+  area: 'Madison, WI',
+  paused: false,
+  nextPickup: null,
+  paymentHandles: [],
+  deliveryEnabled: false,
+  deliveryRadiusMi: 5,
+  deliveryFeeCents: 0,
+  spots: [],
+  followerCount: 4,
+  following: false,
+  followLevel: null,
+  shareUrl: `https://market.example.org/markets/${id}`,
+  review: null,
+  ...changes,
+});

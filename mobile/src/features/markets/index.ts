@@ -1,7 +1,7 @@
 export { BasketEditorPage } from './baskets/BasketEditorPage';
 export { BasketsPage } from './baskets/BasketsPage';
 export { MarketCover } from './components/MarketCover';
-export { DropCard } from './drops/DropCard';
+export { DropRow } from './drops/DropCard';
 export { DropEditorPage } from './drops/DropEditorPage';
 export { DropPage } from './drops/DropPage';
 export { DropsPage } from './drops/DropsPage';

@@ -4,8 +4,9 @@ import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import { milesNorth } from '../../../test/client';
 import { useTestApp } from '../../../test/test-app';
-import { users } from '../accounts';
+import { accountSuspended, users } from '../accounts';
 import { stepListing } from '../listings';
+import { sendNotice } from '../updates';
 
 const town = useTestApp();
 const sockets = [];
@@ -212,6 +213,25 @@ describe('the inbox', () => {
     expect(await unreadOf(buyer)).toEqual({ count: 0, alerts: [] });
     expect(await updatesOf(buyer)).toMatchObject([{ read: true, listingCount: 2 }]);
     expect((await unreadOf(other)).count).toBe(1);
+  });
+
+  test('what a person sent before their suspension is hidden while it lasts, and what a block stops is never stored', async () => {
+    const { seller, buyer } = await sellerAndFollower();
+    const notify = (kind) =>
+      town.inTransaction((work) =>
+        sendNotice(work, { userId: seller.id, aboutUserId: buyer.id, kind, title: 'Ben', body: '', link: '/' }),
+      );
+    await notify('asked');
+    await suspend(buyer);
+    await town.inTransaction((work) => accountSuspended.raise(work, { userId: buyer.id }));
+    await notify('ended');
+    expect(await kindsOf(seller)).toEqual(['ended']);
+    await suspend(buyer, null);
+    await seller.call(api.blockUser, { params: { userId: buyer.id } });
+    await notify('blocked');
+    expect(await kindsOf(seller)).toEqual([]);
+    await seller.call(api.unblockUser, { params: { userId: buyer.id } });
+    expect(await kindsOf(seller)).toEqual(['ended', 'asked']);
   });
 
   test('pages hold every update once, newest first', async () => {

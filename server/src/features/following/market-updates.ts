@@ -98,7 +98,8 @@ export const marketUpdateSource: UpdateSource = {
   },
 
   markRead(work, reader, ids) {
-    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids))).as(
+    // Locked, so that a Drop canceled at this moment cannot take an event from under its mark.
+    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids))).for('key share', { of: marketEvents }).as(
       'event',
     );
     return work.db.execute(

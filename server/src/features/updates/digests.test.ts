@@ -1,44 +1,20 @@
-import { text } from 'node:stream/consumers';
 import { api } from '@market/contract';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { startMailServer } from '../../../test/mail-server';
 import { startTestApp } from '../../../test/test-app';
 
-const received = [];
-let refusing = false;
-let town;
-
-const unquoted = (mail) =>
-  decodeURIComponent(
-    mail
-      .replace(/=\r\n/g, '')
-      .replaceAll('%', '%25')
-      .replace(/=([0-9A-F]{2})/g, '%$1'),
-  );
-
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  async onData(stream, { envelope }, done) {
-    const [headers, ...body] = (await text(stream)).split('\r\n\r\n');
-    if (refusing) return done(new Error('Try later'));
-    const to = envelope.rcptTo[0].address;
-    received.push({ to, headers: headers.replace(/\r\n\s+/g, ' '), text: unquoted(body.join('\n\n')) });
-    done();
-  },
-});
+let smtp, town;
 
 beforeAll(async () => {
-  await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
-  const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  town = await startTestApp({ environment: { SMTP_URL, MAIL_FROM: 'market@example.org' } });
+  smtp = await startMailServer();
+  town = await startTestApp({ environment: smtp.settings });
 });
 afterAll(async () => {
   await town.close();
-  await new Promise((resolve) => smtp.close(resolve));
+  await smtp.close();
 });
 
-const takeMail = ({ email }) => received.splice(0).filter(({ to }) => to === email);
+const takeMail = ({ email }) => smtp.received.splice(0).filter(({ to }) => to === email);
 const choose = (person, body) => person.call(api.updateAlertSettings, { body });
 
 async function mailAfter(person, wait) {
@@ -75,7 +51,7 @@ test('unread updates come in one mail, once, and no faster than the chosen pace'
   await seller.post({ title: 'Jalapeños' });
   const mail = await mailAfter(buyer, { minutes: 20 });
   expect(mail).toHaveLength(1);
-  expect(mail[0].text).toContain('2 new listings at Ana’s Market\r\nKale, Jalapeños');
+  expect(mail[0].text).toContain('2 new listings at Ana’s Market\nKale, Jalapeños');
 
   town.advance({ hours: 7 });
   await seller.post({ title: 'Beets' });
@@ -109,10 +85,10 @@ test('unread messages are mailed to those who chose that', async () => {
 test('a digest that the mail server turns down is sent later', async () => {
   const { seller, buyer } = await subscribedFollower();
   await seller.post();
-  refusing = true;
+  const refusing = vi.spyOn(town.app.services.mailer, 'send').mockRejectedValue(new Error('Try later'));
   await mailAfter(buyer, { minutes: 20 });
   expect((await buyer.attempt(api.requestEmailConfirmation)).body.error.code).toBe('mail_failed');
-  refusing = false;
+  refusing.mockRestore();
   expect(await mailAfter(buyer, { minutes: 20 })).toHaveLength(1);
 });
 
@@ -120,8 +96,8 @@ test('a mail program’s one click stops all digests, with no sign-in', async ()
   const { seller, buyer } = await subscribedFollower();
   await seller.post();
   const [{ headers }] = await mailAfter(buyer, { minutes: 20 });
-  expect(headers).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
-  const address = /List-Unsubscribe: <(.+?)>/.exec(headers)[1];
+  expect(headers['list-unsubscribe-post']).toBe('List-Unsubscribe=One-Click');
+  const address = /^<(.+)>$/.exec(headers['list-unsubscribe'])[1];
   const multipart = new FormData();
   multipart.append('List-Unsubscribe', 'One-Click');
   for (const body of [multipart, new URLSearchParams('List-Unsubscribe=One-Click')])

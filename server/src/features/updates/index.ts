@@ -1,12 +1,12 @@
 import type { Feature } from '../../platform/feature';
 import { mailDigests } from './digests';
-import { forgetOldNotices, noticeSource } from './notices';
+import { forgetOldNotices, hideNoticesOfSuspended, noticeSource } from './notices';
 import { routes } from './routes';
 import { providesUpdates } from './sources';
 
 export const updatesFeature: Feature = {
   routes,
-  listeners: [providesUpdates(noticeSource)],
+  listeners: [providesUpdates(noticeSource), hideNoticesOfSuspended],
   sweeps: [mailDigests, forgetOldNotices],
 };
 

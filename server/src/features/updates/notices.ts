@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns';
-import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, not, or, sql } from 'drizzle-orm';
 import { onlyRow } from '../../platform/db/database';
 import { emitToUsers } from '../../platform/realtime/rooms';
 import { HOURLY, type Sweep } from '../../platform/sweeps';
 import type { Work } from '../../platform/work';
-import { notBlocked, users } from '../accounts';
+import { accountSuspended, inGoodStanding, notBlocked, users } from '../accounts';
 import { listingOnOffer, listings } from '../listings';
 import { inQueryRange, type UpdateSource } from './sources';
 import { notices } from './tables';
@@ -43,7 +43,8 @@ export const noticeSource: UpdateSource = {
         and(
           eq(notices.userId, reader.id),
           or(isNull(notices.aboutUserId), notBlocked(reader.id, notices.aboutUserId)),
-          or(isNull(notices.listingId), reader.suspended ? sql`false` : listingOnOffer(reader.id, now)),
+          or(not(notices.predatesSuspension), inGoodStanding(notices.aboutUserId, now)),
+ or(isNull(notices.listingId), reader.suspended ? sql`false` : listingOnOffer(reader.id, now)),
           query.unreadOnly ? isNull(notices.readAt) : undefined,
           inQueryRange(query, notices.createdAt, notices.id),
         ),
@@ -68,6 +69,11 @@ export const noticeSource: UpdateSource = {
       .set({ readAt: now })
       .where(and(eq(notices.userId, reader.id), isNull(notices.readAt), ids && inArray(notices.id, ids))),
 };
+
+/** Runs before the features above tell people what the suspension ended, so that those notices show. */
+export const hideNoticesOfSuspended = accountSuspended.on(({ db }, { userId }) =>
+  db.update(notices).set({ predatesSuspension: true }).where(eq(notices.aboutUserId, userId)),
+);
 
 export const forgetOldNotices: Sweep = {
   name: 'old personal updates',

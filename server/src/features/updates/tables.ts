@@ -13,6 +13,8 @@ export const notices = pgTable(
     userId: ownedByUser(),
     /** Whose name or words it holds. It is hidden by a block between the two, and goes with their account. */
     aboutUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** It was here when that person was suspended, so it is hidden for as long as they are. */
+    predatesSuspension: boolean().notNull().default(false),
     /** If set, it shows only while this listing is on offer. */
     listingId: uuid().references(() => listings.id, { onDelete: 'cascade' }),
     kind: text().notNull(),

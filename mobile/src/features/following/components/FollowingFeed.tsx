@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { invalidate, notifyProblem, useApiPages, useApiQuery } from '@/api';
 import { ListingRow, ListingSkeletons } from '@/features/listings';
-import { DropCard } from '@/features/markets';
+import { DropRow } from '@/features/markets';
 import { timeAgo } from '@/lib';
 import { Button, EmptyView, Heading, PagedList, QueryView, Section, useFootClearance } from '@/ui';
 import { FOLLOWING_READS } from '../use-follow';
@@ -12,7 +12,7 @@ import { markSeen, useSeenOnLeaving } from '../use-mark-seen';
 import { MarketRail } from './MarketRail';
 import { Suggestions } from './Suggestions';
 
-const DROPS_AT_FIRST = 2;
+const DROPS_AT_FIRST = 3;
 /** Listings that join an update raise no event, so the view looks for them while it is on screen. */
 const LOOK_AGAIN_MS = 60_000;
 
@@ -27,7 +27,7 @@ function FollowedDrops() {
   return (
     <Section title="Drops">
       {drops.items.slice(0, all ? undefined : DROPS_AT_FIRST).map((drop) => (
-        <DropCard named key={drop.id} drop={drop} />
+        <DropRow key={drop.id} drop={drop} />
       ))}
       {more && (
         <Button

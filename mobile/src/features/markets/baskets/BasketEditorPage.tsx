@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useApiMutation } from '@/api';
 import { goBack } from '@/lib';
-import { Button, Card, FormProblem, MoneyField, Screen, TextField, useLeaveGuard, useSchemaForm } from '@/ui';
+import { Button, Callout, Card, FormProblem, MoneyField, Screen, TextField, useLeaveGuard, useSchemaForm } from '@/ui';
 import { EditorGate } from '../components/EditorGate';
 import { GoodsField } from '../components/GoodsField';
 import { PublicTextWarning } from '../components/PublicTextWarning';
@@ -21,6 +21,8 @@ function BasketEditor({ basket }: { basket?: Basket }) {
   });
   const title = useWatch({ control, name: 'title' });
   const listingIds = useController({ control, name: 'listingIds' });
+  // Shown by the button, since the list may be off screen.
+  const goodsProblem = listingIds.fieldState.error?.message;
   const allowLeave = useLeaveGuard(formState.isDirty);
   const separately = goods.reduce((sum, { priceCents }) => sum + (priceCents ?? 0), 0);
 
@@ -40,6 +42,7 @@ function BasketEditor({ basket }: { basket?: Basket }) {
       footer={
         <>
           <FormProblem control={control} />
+{goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
           <Button label="Save Basket" busy={formState.isSubmitting} onPress={save} />
         </>
       }
@@ -57,7 +60,7 @@ function BasketEditor({ basket }: { basket?: Basket }) {
       <GoodsField
         value={goods}
         hint="One of each, two to ten in all, from the same pickup spot."
-        error={listingIds.fieldState.error?.message}
+        
         onChange={(chosen) => {
           setGoods(chosen);
           listingIds.field.onChange(chosen.map(({ id }) => id));

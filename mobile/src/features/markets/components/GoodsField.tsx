@@ -4,20 +4,20 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useApiPages } from '@/api';
 import { ListingCover, priceText, STATUS_WORDS } from '@/features/listings';
-import { Button, Checkbox, EmptyView, FieldNote, QueryView, RowGroup } from '@/ui';
+import { Button, Checkbox, EmptyView,  QueryView, RowGroup } from '@/ui';
 
 interface Props {
   value: Listing[];
   onChange: (listings: Listing[]) => void;
   hint: string;
-  error?: string;
+  
 }
 
 const canBeOffered = ({ type, status }: Listing) =>
   type !== 'wanted' && type !== 'plot' && status !== 'removed' && status !== 'rejected';
 
 /** Chooses among the seller's own goods. Those chosen before the form opened come first. */
-export function GoodsField({ value, onChange, hint, error }: Props) {
+export function GoodsField({ value, onChange, hint }: Props) {
   const [atFirst] = useState(value);
   const own = useApiPages(api.listOwnListings, { query: { shelf: 'all' } });
   const goods = [
@@ -36,8 +36,8 @@ export function GoodsField({ value, onChange, hint, error }: Props) {
             action={{ label: 'Post a listing', onPress: () => router.push('/post') }}
           />
         ) : (
-          <View className="gap-1">
-            <RowGroup title={`Listings (${value.length} chosen)`}>
+          
+            <RowGroup title={`Listings (${value.length} chosen)`} note={hint}>
               {goods.map((listing) => {
                 const others = value.filter(({ id }) => id !== listing.id);
                 const state = listing.status === 'active' ? '' : ` · ${STATUS_WORDS[listing.status].label}`;
@@ -63,8 +63,6 @@ export function GoodsField({ value, onChange, hint, error }: Props) {
                 />
               )}
             </RowGroup>
-            <FieldNote error={error} hint={hint} />
-          </View>
         )
       }
     </QueryView>

@@ -28,13 +28,13 @@ export function MarketCover({ market: { id, coverKey }, size, className }: Props
         height="100%"
         style={StyleSheet.absoluteFill}
       >
-        <Rect width={180} height={76} fill={cloth} opacity={0.18} />
+        <Rect width={180} height={76} fill={cloth} opacity={0.25} />
         {STRIPES.map((index) => (
           <Path
             key={index}
             d={stripe(index)}
             fill={index % 2 ? palette.white : cloth}
-            opacity={index % 2 ? 0.85 : 1}
+            opacity={index % 2 ? 0.7 : 1}
           />
         ))}
       </Svg>

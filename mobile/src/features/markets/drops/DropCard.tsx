@@ -2,6 +2,7 @@ import { showPickupWindow, type Drop } from '@market/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ListingCover } from '@/features/listings';
 import { Card, Fact, Tag, Text, Touchable } from '@/ui';
 import { GoodsStrip } from '../components/GoodsStrip';
 import { useMinute } from '../use-minute';
@@ -25,33 +26,48 @@ export function useDropTimes({ status: given, startsAt, endsAt, timeZone }: Drop
   };
 }
 
-interface Props {
-  drop: Drop;
-  /** Names its Market, for a list of several. */
-  named?: boolean;
-  /** Buttons, drawn under the card and outside its target. */
-  children?: ReactNode;
+function useDropLink(drop: Drop) {
+  const { tag, hours } = useDropTimes(drop);
+  const link = {
+    role: 'link' as const,
+    'aria-label': [drop.title, tag.label, hours, drop.marketName].join(', '),
+    onPress: () => router.push(`/drops/${drop.id}`),
+  };
+  return { tag, hours, link };
 }
 
-export function DropCard({ drop, named, children }: Props) {
-  const { tag, hours } = useDropTimes(drop);
+/** Short, and with its Market's name, for a list of several Markets. */
+export function DropRow({ drop }: { drop: Drop }) {
+  const { tag, hours, link } = useDropLink(drop);
+  const pictured = drop.listings.find(({ photos }) => photos.length > 0) ?? drop.listings[0];
+  return (
+    <Card flush {...link} className="flex-row items-center gap-3 py-3 pl-4 pr-3">
+      <View className="flex-1 gap-0.5">
+        <View className="mb-0.5 flex-row items-center gap-2">
+          <Tag {...tag} />
+          <Text variant="note" tone="second" numberOfLines={1} className="flex-1">
+            {drop.marketName}
+          </Text>
+        </View>
+        <Text strong numberOfLines={2}>
+          {drop.title}
+        </Text>
+        <Text variant="note" tone="second">
+          {hours}
+        </Text>
+      </View>
+      {pictured && <ListingCover listing={pictured} className="h-[72px] w-[72px] rounded-lg" />}
+    </Card>
+  );
+}
+
+/** Its children are buttons, drawn under the card and outside its target. */
+export function DropCard({ drop, children }: { drop: Drop; children?: ReactNode }) {
+  const { tag, hours, link } = useDropLink(drop);
   return (
     <Card flush>
-      <Touchable
-        role="link"
-        aria-label={[drop.title, tag.label, hours, drop.marketName].join(', ')}
-        shrink={0.985}
-        onPress={() => router.push(`/drops/${drop.id}`)}
-        className="gap-2 p-4"
-      >
-        <View className="flex-row items-center gap-2">
-          <Tag {...tag} />
-          {named && (
-            <Text variant="note" tone="second" numberOfLines={1} className="flex-1">
-              {drop.marketName}
-            </Text>
-          )}
-        </View>
+      <Touchable {...link} shrink={0.985} className="gap-2 p-4">
+        <Tag {...tag} />
         <View className="gap-0.5">
           <Text variant="heading">{drop.title}</Text>
           <Fact icon="time-outline">{hours}</Fact>

@@ -36,6 +36,8 @@ function DropEditor({ drop }: { drop?: Drop }) {
   });
   const listingIds = useController({ control, name: 'listingIds' });
   const [goods, setGoods] = useState(drop?.listings ?? []);
+  // Shown by the button, since the list may be off screen.
+  const goodsProblem = listingIds.fieldState.error?.message;
   const allowLeave = useLeaveGuard(formState.isDirty);
 
   const spots = useApiQuery(api.listSpots).data?.items ?? [];
@@ -66,6 +68,7 @@ function DropEditor({ drop }: { drop?: Drop }) {
       footer={
         <>
           <FormProblem control={control} />
+{goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
           <Button
             label={drop ? 'Save Drop' : startsNow ? 'Open Drop' : 'Announce Drop'}
             busy={formState.isSubmitting}
@@ -98,7 +101,7 @@ function DropEditor({ drop }: { drop?: Drop }) {
       <GoodsField
         value={goods}
         hint="Neighbors see only those that are on offer."
-        error={listingIds.fieldState.error?.message}
+        
         onChange={(chosen) => {
           setGoods(chosen);
           listingIds.field.onChange(chosen.map(({ id }) => id));

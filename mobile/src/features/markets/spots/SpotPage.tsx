@@ -38,6 +38,7 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
   const [typedLabel, typedZip, lat, lng] = useWatch({ control, name: ['label', 'zip', 'lat', 'lng'] });
   const hoursField = useController({ control, name: 'hours' });
   const [moving, setMoving] = useState(!spot);
+  const unmoved = spot && typedZip === spot.zip ? { lat: spot.approxLat, lng: spot.approxLng } : null;
   const allowLeave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   const leaving = (success: string) => ({
@@ -87,7 +88,7 @@ function SpotForm({ spot }: { spot?: OwnSpot }) {
             <PinPicker
               zip={typedZip}
               startAtDevice={!spot}
-              value={lat === undefined || lng === undefined ? null : { lat, lng }}
+              value={lat === undefined || lng === undefined ? unmoved : { lat, lng }}
               error={formState.errors.lat?.message}
               onChange={(point) => {
                 setValue('lat', point?.lat, { shouldDirty: Boolean(spot) });
