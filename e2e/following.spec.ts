@@ -36,7 +36,10 @@ async function publishFourteenAndOpenADrop(seller, page) {
   await expect(page.getByRole('link', { name: /Squash night, Open now/ })).toBeVisible();
 }
 
-test('a follower gets one alert for 14 listings and one for a Drop, live and after being offline', async ({ neighbor, openApp }) => {
+test('a follower gets one alert for 14 listings and one for a Drop, live and after being offline', async ({
+  neighbor,
+  openApp,
+}) => {
   const [ana, cy, ben] = [await neighbor({ name: 'Ana' }), await neighbor({ name: 'Cy' }), await neighbor()];
   await ben.call(api.followMarket, { params: { id: cy.marketId } });
   const follower = await openApp(ben, `/markets/${ana.marketId}`);
@@ -60,7 +63,9 @@ test('a follower gets one alert for 14 listings and one for a Drop, live and aft
   await expect(follower.getByRole('link', { name: /Ana’s Market, 14 new/ })).toBeVisible();
   expect(alerts).toEqual(live);
   await follower.context().setOffline(false);
-  await expect.poll(() => alerts).toEqual([...live, '14 new listings at Cy’s Market', 'Drop open now at Cy’s Market']);
+  await expect
+    .poll(() => alerts)
+    .toEqual([...live, '14 new listings at Cy’s Market', 'Drop open now at Cy’s Market']);
 
   await expect(follower.getByRole('alert')).toHaveCount(0);
   await button(follower, 'Updates, 4 unread').click();
@@ -75,7 +80,11 @@ test('a follower gets one alert for 14 listings and one for a Drop, live and aft
   expect(alerts).toHaveLength(4);
 });
 
-test('the printed sign leads a newcomer through sign-up to its Market', async ({ neighbor, openApp, town }) => {
+test('the printed sign leads a newcomer through sign-up to its Market', async ({
+  neighbor,
+  openApp,
+  town,
+}) => {
   const ana = await neighbor();
   const name = 'Ana & <b>Sons</b>';
   await ana.call(api.updateOwnMarket, { body: { name } });
@@ -84,12 +93,16 @@ test('the printed sign leads a newcomer through sign-up to its Market', async ({
   await seller.setViewportSize({ width: 816, height: 1056 });
   await seller.setContent(await seller.locator('#printed-page').getAttribute('srcdoc'));
   await expect(seller.getByRole('heading', { level: 1 })).toHaveText(name);
-  const { data, info } = await sharp(await seller.screenshot()).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(await seller.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
 
   const visitor = await openApp(null, jsQR(data, info.width, info.height).data);
   await visitor.getByText('Create an account').click();
   const form = { 'Display name': 'Dee', 'ZIP code': town.zip, Email: `dee-${ana.id}@example.org` };
-  for (const [label, text] of Object.entries(form)) await visitor.getByRole('textbox', { name: label }).fill(text);
+  for (const [label, text] of Object.entries(form))
+    await visitor.getByRole('textbox', { name: label }).fill(text);
   await visitor.getByLabel('Password', { exact: true }).last().fill(PASSWORD);
   await visitor.getByRole('checkbox', { name: 'I accept the terms' }).click();
   await button(visitor, 'Create account').click();

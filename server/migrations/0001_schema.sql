@@ -493,6 +493,7 @@ CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"about_user_id" uuid,
+	"predates_suspension" boolean DEFAULT false NOT NULL,
 	"listing_id" uuid,
 	"kind" text NOT NULL,
 	"title" text NOT NULL,

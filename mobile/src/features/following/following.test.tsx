@@ -35,14 +35,21 @@ test('quick taps reach the server in order, and the last one holds', async () =>
 });
 
 test('Settings chooses what is heard from each Market', async () => {
-  const app = await openApp('/settings/following', { listFollowedMarkets: pageWith(followed), followMarket: followed });
+  const app = await openApp('/settings/following', {
+    listFollowedMarkets: pageWith(followed),
+    followMarket: followed,
+  });
   await tap('Updates from Maple Farm: Everything');
   await tap('Drops only', 'radio');
-  expect(app.callsTo('followMarket')).toMatchObject([{ params: { id: market.id }, body: { level: 'drops' } }]);
+  expect(app.callsTo('followMarket')).toMatchObject([
+    { params: { id: market.id }, body: { level: 'drops' } },
+  ]);
 });
 
 test('with no follows, the Following view suggests Markets nearby', async () => {
-  await openApp('/?view=following', { suggestMarkets: pageWith({ ...market, titles: ['Kale', 'Eggs'], distanceMi: 2 }) });
+  await openApp('/?view=following', {
+    suggestMarkets: pageWith({ ...market, titles: ['Kale', 'Eggs'], distanceMi: 2 }),
+  });
   await screen.findByText('Kale, Eggs');
   screen.getByRole('button', { name: 'Follow Maple Farm' });
 });
@@ -58,7 +65,9 @@ test('leaving the view marks as seen only the Markets whose new items were all l
   await screen.findByText('New for you');
   expect(app.callsTo('markFollowedSeen')).toEqual([]);
   await tap('Nearby', 'tab');
-  expect(app.callsTo('markFollowedSeen')).toMatchObject([{ body: { marketIds: [market.id], through: listings[0].publishedAt } }]);
+  expect(app.callsTo('markFollowedSeen')).toMatchObject([
+    { body: { marketIds: [market.id], through: listings[0].publishedAt } },
+  ]);
   await setOnline(false);
   await tap('Following', 'tab');
   await screen.findByRole('link', { name: /Oak Farm, 30 new/ });

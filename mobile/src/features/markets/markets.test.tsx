@@ -59,7 +59,9 @@ test('retitling a Drop leaves its times alone, so that followers are not told', 
   const app = await openApp(`/my-market/drops/${drop.id}`, { getDrop: drop, updateDrop: drop });
   await fill('Title', 'Big box');
   await tap('Save Drop');
-  await waitFor(() => expect(app.callsTo('updateDrop')[0].body).toEqual({ title: 'Big box', listingIds: [listing.id] }));
+  await waitFor(() =>
+    expect(app.callsTo('updateDrop')[0].body).toEqual({ title: 'Big box', listingIds: [listing.id] }),
+  );
 });
 
 test('a Basket needs two goods, and a Wanted post is not one', async () => {
@@ -77,7 +79,11 @@ test('a Basket needs two goods, and a Wanted post is not one', async () => {
   await tap('Beets', 'checkbox');
   await tap('Save Basket');
   await waitFor(() =>
-    expect(app.callsTo('createBasket')[0].body).toEqual({ title: 'Soup kit', priceCents: 550, listingIds: [kale.id, beets.id] }),
+    expect(app.callsTo('createBasket')[0].body).toEqual({
+      title: 'Soup kit',
+      priceCents: 550,
+      listingIds: [kale.id, beets.id],
+    }),
   );
 });
 

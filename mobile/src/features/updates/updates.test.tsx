@@ -32,7 +32,9 @@ test('an update alerts once, whether it comes live, on catching up, or both', as
   await serverSends('connect');
   await screen.findByRole('button', { name: 'Updates, 2 unread' });
   await waitFor(() => expect(log).toEqual(['Live', 'Missed']));
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenLastCalledWith(expect.objectContaining({ identifier: missed.id }));
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ identifier: missed.id }),
+  );
 });
 
 test('many missed updates make one alert', async () => {
@@ -75,7 +77,11 @@ test('email can be chosen only once the address is confirmed', async () => {
 });
 
 test('the unsubscribe link works as it opens, signed out', async () => {
-  const app = await openApp('/email/unsubscribe?token=abc', { unsubscribeFromEmail: undefined }, { account: null });
+  const app = await openApp(
+    '/email/unsubscribe?token=abc',
+    { unsubscribeFromEmail: undefined },
+    { account: null },
+  );
   await screen.findByText('You are unsubscribed');
   expect(app.callsTo('unsubscribeFromEmail')).toMatchObject([{ params: { token: 'abc' } }]);
 });

@@ -18,7 +18,9 @@ test('a follow that races a block never outlives it', async () => {
 });
 
 test('following through one server reaches a socket that is open on another', async () => {
-  const other = await startTestApp({ environment: { DATABASE_URL: town.app.services.settings.DATABASE_URL } });
+  const other = await startTestApp({
+    environment: { DATABASE_URL: town.app.services.settings.DATABASE_URL },
+  });
   onTestFinished(() => other.close());
   const [seller, buyer] = [await town.signUp(), await town.signUp()];
   const socket = await clientOf(other.address, buyer.token).connect();

@@ -219,7 +219,14 @@ describe('the inbox', () => {
     const { seller, buyer } = await sellerAndFollower();
     const notify = (kind) =>
       town.inTransaction((work) =>
-        sendNotice(work, { userId: seller.id, aboutUserId: buyer.id, kind, title: 'Ben', body: '', link: '/' }),
+        sendNotice(work, {
+          userId: seller.id,
+          aboutUserId: buyer.id,
+          kind,
+          title: 'Ben',
+          body: '',
+          link: '/',
+        }),
       );
     await notify('asked');
     await suspend(buyer);

@@ -99,9 +99,9 @@ export const marketUpdateSource: UpdateSource = {
 
   markRead(work, reader, ids) {
     // Locked, so that a Drop canceled at this moment cannot take an event from under its mark.
-    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids))).for('key share', { of: marketEvents }).as(
-      'event',
-    );
+    const unread = eventsFor(work, reader.id, and(not(wasRead), ids && inArray(marketEvents.id, ids)))
+      .for('key share', { of: marketEvents })
+      .as('event');
     return work.db.execute(
       sql`insert into ${eventReads} (user_id, event_id) select ${reader.id}, event.id from ${unread} on conflict do nothing`,
     );

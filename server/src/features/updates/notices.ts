@@ -44,7 +44,7 @@ export const noticeSource: UpdateSource = {
           eq(notices.userId, reader.id),
           or(isNull(notices.aboutUserId), notBlocked(reader.id, notices.aboutUserId)),
           or(not(notices.predatesSuspension), inGoodStanding(notices.aboutUserId, now)),
- or(isNull(notices.listingId), reader.suspended ? sql`false` : listingOnOffer(reader.id, now)),
+          or(isNull(notices.listingId), reader.suspended ? sql`false` : listingOnOffer(reader.id, now)),
           query.unreadOnly ? isNull(notices.readAt) : undefined,
           inQueryRange(query, notices.createdAt, notices.id),
         ),

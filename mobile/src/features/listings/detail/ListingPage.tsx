@@ -49,7 +49,11 @@ export function ListingPage({ id, actions, safety, appeal }: Props) {
   const account = useAccount();
   const query = useApiQuery(api.getListing, { params: { id } }, { staleTime: 0 });
   // The feed's copy shows at once, and is all there is offline.
-  const listing = query.data ?? [...cachedItems(api.browseListings), ...cachedItems(api.listFollowedListings)].find((item) => item.id === id);
+  const listing =
+    query.data ??
+    [...cachedItems(api.browseListings), ...cachedItems(api.listFollowedListings)].find(
+      (item) => item.id === id,
+    );
 
   if (!listing || blockingProblem({ ...query, data: listing })) {
     return (

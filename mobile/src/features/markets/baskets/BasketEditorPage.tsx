@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useApiMutation } from '@/api';
 import { goBack } from '@/lib';
-import { Button, Callout, Card, FormProblem, MoneyField, Screen, TextField, useLeaveGuard, useSchemaForm } from '@/ui';
+import {
+  Button,
+  Callout,
+  Card,
+  FormProblem,
+  MoneyField,
+  Screen,
+  TextField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/ui';
 import { EditorGate } from '../components/EditorGate';
 import { GoodsField } from '../components/GoodsField';
 import { PublicTextWarning } from '../components/PublicTextWarning';
@@ -42,7 +52,7 @@ function BasketEditor({ basket }: { basket?: Basket }) {
       footer={
         <>
           <FormProblem control={control} />
-{goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
+          {goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
           <Button label="Save Basket" busy={formState.isSubmitting} onPress={save} />
         </>
       }
@@ -60,7 +70,7 @@ function BasketEditor({ basket }: { basket?: Basket }) {
       <GoodsField
         value={goods}
         hint="One of each, two to ten in all, from the same pickup spot."
-        
+
         onChange={(chosen) => {
           setGoods(chosen);
           listingIds.field.onChange(chosen.map(({ id }) => id));

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useApiPages } from '@/api';
 import { ListingCover, priceText, STATUS_WORDS } from '@/features/listings';
-import { Button, Checkbox, EmptyView,  QueryView, RowGroup } from '@/ui';
+import { Button, Checkbox, EmptyView, QueryView, RowGroup } from '@/ui';
 
 interface Props {
   value: Listing[];
   onChange: (listings: Listing[]) => void;
   hint: string;
-  
 }
 
 const canBeOffered = ({ type, status }: Listing) =>
@@ -36,33 +35,32 @@ export function GoodsField({ value, onChange, hint }: Props) {
             action={{ label: 'Post a listing', onPress: () => router.push('/post') }}
           />
         ) : (
-          
-            <RowGroup title={`Listings (${value.length} chosen)`} note={hint}>
-              {goods.map((listing) => {
-                const others = value.filter(({ id }) => id !== listing.id);
-                const state = listing.status === 'active' ? '' : ` · ${STATUS_WORDS[listing.status].label}`;
-                return (
-                  <View key={listing.id} className="flex-row items-center gap-3 py-1 pl-4 pr-3">
-                    <Checkbox
-                      className="flex-1"
-                      label={listing.title}
-                      detail={priceText(listing) + state}
-                      value={others.length < value.length}
-                      onChange={(chosen) => onChange(chosen ? [...others, listing] : others)}
-                    />
-                    {listing.photos[0] && <ListingCover listing={listing} className="h-11 w-11 rounded-md" />}
-                  </View>
-                );
-              })}
-              {own.hasNextPage && (
-                <Button
-                  variant="plain"
-                  label="Show more"
-                  busy={own.isFetchingNextPage}
-                  onPress={() => own.fetchNextPage()}
-                />
-              )}
-            </RowGroup>
+          <RowGroup title={`Listings (${value.length} chosen)`} note={hint}>
+            {goods.map((listing) => {
+              const others = value.filter(({ id }) => id !== listing.id);
+              const state = listing.status === 'active' ? '' : ` · ${STATUS_WORDS[listing.status].label}`;
+              return (
+                <View key={listing.id} className="flex-row items-center gap-3 py-1 pl-4 pr-3">
+                  <Checkbox
+                    className="flex-1"
+                    label={listing.title}
+                    detail={priceText(listing) + state}
+                    value={others.length < value.length}
+                    onChange={(chosen) => onChange(chosen ? [...others, listing] : others)}
+                  />
+                  {listing.photos[0] && <ListingCover listing={listing} className="h-11 w-11 rounded-md" />}
+                </View>
+              );
+            })}
+            {own.hasNextPage && (
+              <Button
+                variant="plain"
+                label="Show more"
+                busy={own.isFetchingNextPage}
+                onPress={() => own.fetchNextPage()}
+              />
+            )}
+          </RowGroup>
         )
       }
     </QueryView>

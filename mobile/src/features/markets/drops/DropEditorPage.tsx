@@ -68,7 +68,7 @@ function DropEditor({ drop }: { drop?: Drop }) {
       footer={
         <>
           <FormProblem control={control} />
-{goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
+          {goodsProblem ? <Callout tone="danger" message={goodsProblem} /> : null}
           <Button
             label={drop ? 'Save Drop' : startsNow ? 'Open Drop' : 'Announce Drop'}
             busy={formState.isSubmitting}
@@ -101,7 +101,7 @@ function DropEditor({ drop }: { drop?: Drop }) {
       <GoodsField
         value={goods}
         hint="Neighbors see only those that are on offer."
-        
+
         onChange={(chosen) => {
           setGoods(chosen);
           listingIds.field.onChange(chosen.map(({ id }) => id));
