@@ -7,7 +7,6 @@ import { FiledReport, REPORT_REASONS, TARGET_TYPES } from './moderation';
 export const SAFETY_LIMITS = {
   blocks: 5000,
   deletedListingDays: 7,
-  evidenceMessages: 1000,
   evidenceRequests: 50,
 } as const;
 

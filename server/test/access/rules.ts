@@ -12,8 +12,8 @@ const rule = (stranger, blocked, suspended, moderator, rightful?) => ({
 export const rules = {
   /** Needs no token. */
   open: { ...rule(OK, OK, OK, OK), signedOut: OK },
-  /** Needs no token, but is given a wrong secret. */
-  wrongSecret: (status) => ({ ...rule(status, status, status, status), signedOut: status }),
+  /** Needs no token, and refuses all alike: for a wrong secret, or for want of a mail server. */
+  refusing: (status) => ({ ...rule(status, status, status, status), signedOut: status }),
   /** The caller's own account, which a suspension leaves within reach. */
   account: rule(OK, OK, OK, OK),
   /** A search, which staff may make too. */

@@ -5,16 +5,19 @@ import { ask, block, decideOn, itemsOf, reportOn, startChat } from '../dealings'
 import { approvePlotGrower } from '../plots';
 
 /** In all that the owner shows the public, so that it can be looked for in a reply. */
-export const PUBLIC = 'Marigold';
+export const PUBLIC = 'Publicword';
 /** In all that is for her alone, or for her and her partner. */
-export const PRIVATE = 'Foxglove';
+export const PRIVATE = 'Privateword';
 /** In all that is for her and the staff. */
-export const IN_REVIEW = 'Larkspur';
+export const IN_REVIEW = 'Reviewword';
 
 async function stockMarket(town, owner) {
   const photo = await owner.upload();
   const listing = await owner.post({ title: `${PUBLIC} tomatoes`, photos: [photo] });
-  const [second, soldOut] = [await owner.post({ title: `${PUBLIC} kale` }), await owner.post({ title: `${PUBLIC} peas` })];
+  const [second, soldOut] = [
+    await owner.post({ title: `${PUBLIC} kale` }),
+    await owner.post({ title: `${PUBLIC} peas` }),
+  ];
   await owner.call(api.updateListing, { params: soldOut, body: { status: 'sold_out' } });
   await owner.call(api.updateOwnMarket, { body: { story: `${PUBLIC} story` } });
 
@@ -29,7 +32,8 @@ async function stockMarket(town, owner) {
 
 async function keepPrivateRecords(owner) {
   const privatePhoto = await owner.upload();
-  const writeDraft = () => owner.call(api.writeDraft, { body: { title: `${PRIVATE} beans`, photoKey: privatePhoto } });
+  const writeDraft = () =>
+    owner.call(api.writeDraft, { body: { title: `${PRIVATE} beans`, photoKey: privatePhoto } });
   const entry = { kind: 'sale', amountCents: 500, date: '2027-01-02', note: PRIVATE };
   return {
     privatePhoto,
@@ -45,15 +49,26 @@ async function dealWith(owner, partner, listing) {
   await chat.say(partner, PRIVATE);
   await owner.call(api.sendDirections, chat);
   const { log } = await approvePlotGrower(owner, partner);
-  const growEntry = await partner.call(api.addGrowEntry, { params: log, body: { stage: 'planted', note: PRIVATE } });
+  const growEntry = await partner.call(api.addGrowEntry, {
+    params: log,
+    body: { stage: 'planted', note: PRIVATE },
+  });
   const update = (await itemsOf(partner, api.listUpdates)).find(({ kind }) => kind === 'new_listings');
   return { thread: chat.params, claim: await ask(partner, listing, PRIVATE), log, growEntry, update };
 }
 
 async function meetStaff(owner, partner, moderator) {
   const unreviewedPhoto = await owner.upload();
-  const permit = await owner.call(api.uploadPermit, { file: await plainPhoto(), form: { categoryId: 'eggs' } });
-  const eggs = { title: `${IN_REVIEW} eggs`, categoryId: 'eggs', photos: [unreviewedPhoto], permitIds: [permit.id] };
+  const permit = await owner.call(api.uploadPermit, {
+    file: await plainPhoto(),
+    form: { categoryId: 'eggs' },
+  });
+  const eggs = {
+    title: `${IN_REVIEW} eggs`,
+    categoryId: 'eggs',
+    photos: [unreviewedPhoto],
+    permitIds: [permit.id],
+  };
   const unreviewed = await owner.post(eggs);
   const removed = await owner.post({ title: `${IN_REVIEW} beets` });
   const stockReason = { outcome: 'warn', text: 'Be kind' };
@@ -64,7 +79,9 @@ async function meetStaff(owner, partner, moderator) {
     removed,
     removal: { id: (await decideOn(moderator, 'listing', removed.id, 'remove')).decisionId },
     report: await reportOn(owner, 'user', partner.id, { text: IN_REVIEW }),
-    screening: await moderator.call(api.openCase, { body: { targetType: 'listing', targetId: unreviewed.id } }),
+    screening: await moderator.call(api.openCase, {
+      body: { targetType: 'listing', targetId: unreviewed.id },
+    }),
     stockReason: await moderator.call(api.addStockReason, { body: stockReason }),
   };
 }
@@ -75,7 +92,8 @@ export async function buildWorld(town) {
     ['Olive', 'Pat', 'Stranger', 'Blocked', 'Suspended'].map((name) => town.signUp({ name })),
   );
   const moderator = await town.moderator();
-  for (const follower of [partner, blocked, suspended]) await follower.call(api.followMarket, { params: { id: owner.marketId } });
+  for (const follower of [partner, blocked, suspended])
+    await follower.call(api.followMarket, { params: { id: owner.marketId } });
 
   // The blocked user has a past with her, from which nothing new may reach him.
   const earlier = await startChat(owner, blocked, { title: 'Radishes' });

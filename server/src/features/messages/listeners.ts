@@ -40,18 +40,18 @@ export const listeners = [
   }),
 
   userBlocked.on(async (work, { blockerId, blockedId }) => {
+    const shared = openBetween(work, blockerId, blockedId);
+    await work.db
+      .update(threadSides)
+      .set({ unreadCount: 0, readSeq: threads.lastSeq })
+      .from(threads)
+      .where(and(eq(threads.id, threadSides.threadId), shared));
     const frozen = await work.db
       .update(threads)
       .set({ frozenAt: work.now })
-      .where(openBetween(work, blockerId, blockedId))
-      .returning({ id: threads.id, lastSeq: threads.lastSeq });
-    for (const { id, lastSeq } of frozen) {
-      await work.db
-        .update(threadSides)
-        .set({ unreadCount: 0, readSeq: lastSeq })
-        .where(eq(threadSides.threadId, id));
-      emitToUsers(work, [blockerId, blockedId], 'thread.updated', { id });
-    }
+      .where(shared)
+      .returning({ id: threads.id });
+    for (const { id } of frozen) emitToUsers(work, [blockerId, blockedId], 'thread.updated', { id });
   }),
 
   // Nothing is stored, so that the threads open again when the suspension ends.

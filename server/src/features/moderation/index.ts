@@ -6,4 +6,4 @@ import { staffMailSweeps } from './staff-mail';
 export const moderationFeature: Feature = { routes, listeners, sweeps: staffMailSweeps };
 
 export { fileReport, ownReport, ownReports, type NewReport } from './reports';
-export { listingEvidence, marketEvidence } from './snapshots';
+export { listingEvidence, marketEvidence, threadAsItStands } from './snapshots';

@@ -1,10 +1,12 @@
 import type { EvidenceOf, Neighbor } from '@market/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Work } from '../../platform/work';
 import { userById, users } from '../accounts';
+import { baskets } from '../baskets';
+import { dropAhead, drops } from '../drops';
 import type { ListingRow } from '../listings';
 import { marketName, markets, spots, type MarketWords } from '../markets';
-import { latestMessages, threadSides } from '../messages';
+import { latestMessages, threads, threadSides } from '../messages';
 
 const MOST_MESSAGES = 500;
 
@@ -38,7 +40,14 @@ export async function marketEvidence(
     .where(eq(markets.id, marketId));
   if (!market) return undefined;
   const { story, coverKey } = held ?? market.row;
-  const places = await work.db.select({ label: spots.label }).from(spots).where(eq(spots.marketId, marketId));
+  const labels = [
+    await work.db.select({ label: spots.label }).from(spots).where(eq(spots.marketId, marketId)),
+    await work.db.select({ label: baskets.title }).from(baskets).where(eq(baskets.marketId, marketId)),
+    await work.db
+      .select({ label: drops.title })
+      .from(drops)
+      .where(and(eq(drops.marketId, marketId), dropAhead(work.now))),
+  ];
   return {
     kind: 'market',
     owner: market.owner,
@@ -46,7 +55,7 @@ export async function marketEvidence(
     story,
     photos: coverKey ? [coverKey] : [],
     paymentHandles: market.row.paymentHandles,
-    labels: places.map(({ label }) => label),
+    labels: labels.flat().map(({ label }) => label),
   };
 }
 
@@ -56,17 +65,31 @@ export async function threadAsItStands(
   accusedId: string,
 ): Promise<EvidenceOf<'thread'>> {
   const sides = await work.db
-    .select(neighborColumns)
+    .select({ person: neighborColumns, role: threadSides.role, thread: threads })
     .from(threadSides)
+    .innerJoin(threads, eq(threads.id, threadSides.threadId))
     .innerJoin(users, eq(users.id, threadSides.userId))
     .where(eq(threadSides.threadId, threadId));
+  const opening = sides
+    .filter(({ role, thread }) => role === 'buyer' && thread.opening)
+    .map(({ person, thread }) => ({
+      seq: 0,
+      sender: person,
+      text: thread.opening,
+      sentAt: thread.createdAt.toISOString(),
+    }));
   const messages = (await latestMessages(work, threadId, MOST_MESSAGES)).map((message) => ({
     seq: message.seq,
-    sender: sides.find(({ id }) => id === message.senderId) ?? null,
+    sender: sides.find(({ person }) => person.id === message.senderId)?.person ?? null,
     text: message.kind === 'address' ? '[Delivery address]' : message.text,
     sentAt: message.createdAt.toISOString(),
   }));
-  return { kind: 'thread', owner: await neighborById(work, accusedId), photos: [], messages };
+  return {
+    kind: 'thread',
+    owner: await neighborById(work, accusedId),
+    photos: [],
+    messages: [...opening, ...messages],
+  };
 }
 
 export const userEvidence = async (work: Work, userId: string): Promise<EvidenceOf<'user'>> => ({

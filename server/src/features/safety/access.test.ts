@@ -38,7 +38,11 @@ async function faultsOfWalk(walker, person, expected) {
     const text = Buffer.isBuffer(body) ? body.toString() : (JSON.stringify(body) ?? '');
     if ((status < 400 ? 'ok' : status) !== expected(rule))
       faults.push(`${label} gave ${status}, not ${expected(rule)}: ${text.slice(0, 120)}`);
-    faults.push(...secretsFrom(walker).filter((secret) => text.includes(secret)).map((secret) => `${label} leaks ${secret}`));
+    faults.push(
+      ...secretsFrom(walker)
+        .filter((secret) => text.includes(secret))
+        .map((secret) => `${label} leaks ${secret}`),
+    );
     if (endpoint === api.signOut && person.email) client = await signInAgain(person);
   }
   return faults;
@@ -52,13 +56,13 @@ test('someone who is signed out reaches only what is public', async () => {
   expect(await faultsOfWalk('signed out', town.stranger, (rule) => rule.signedOut ?? 401)).toEqual([]);
 });
 
-test.each(['blocked', 'suspended', 'stranger'])('a %s user gets what is stated, and learns nothing hidden', async (walker) => {
-  expect(await faultsOfWalk(walker, world.walkers[walker], (rule) => rule.gets[walker])).toEqual([]);
-});
-
-test('a moderator gets what is stated, and reads nothing private', async () => {
-  expect(await faultsOfWalk('moderator', world.walkers.moderator, (rule) => rule.gets.moderator)).toEqual([]);
-});
+// A walk ends in the walker's deletion. The blocked user goes last, so that his thread is there to be refused.
+test.each(['stranger', 'suspended', 'moderator', 'blocked'])(
+  'walker "%s" gets what is stated, and learns nothing hidden',
+  async (walker) => {
+    expect(await faultsOfWalk(walker, world.walkers[walker], (rule) => rule.gets[walker])).toEqual([]);
+  },
+);
 
 test('what the others were told is not there, is there for those whose it is', async () => {
   const people = { ...world, moderator: await town.moderator() };

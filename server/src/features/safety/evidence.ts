@@ -11,8 +11,8 @@ import type { Work } from '../../platform/work';
 import { isSuspended, nameSeenBy, userById, users } from '../accounts';
 import { claimSeenBy, latestClaimsFrom } from '../claims';
 import { listingColumns, listings } from '../listings';
-import { latestMessages, threadSeenBy } from '../messages';
-import { listingEvidence, marketEvidence } from '../moderation';
+import { threadSeenBy } from '../messages';
+import { listingEvidence, marketEvidence, threadAsItStands } from '../moderation';
 import { hasBlocked } from './blocks';
 import { lastPublicForm, wasPublic } from './vanished-listings';
 
@@ -45,25 +45,16 @@ const market: Gather = async (work, reporter, id) => ({
 });
 
 const thread: Gather = async (work, reporter, id) => {
-  const { other, role, opening, createdAt } = await threadSeenBy(work, reporter.id, id);
+  const { other } = await threadSeenBy(work, reporter.id, id);
   if (!other.id) throw conflict('account_deleted', 'This account was deleted, along with its messages.');
+  // Under the name that she knows, and not one taken since a block.
   const owner = { ...other, id: other.id };
-  const said = (await latestMessages(work, id, SAFETY_LIMITS.evidenceMessages)).map((message) => ({
-    seq: message.seq,
-    sender: message.senderId === owner.id ? owner : reporter,
-    text: message.text,
-    sentAt: message.createdAt.toISOString(),
+  const evidence = await threadAsItStands(work, id, owner.id);
+  const messages = evidence.messages.map((message) => ({
+    ...message,
+    sender: message.sender?.id === owner.id ? owner : reporter,
   }));
-  const request = {
-    seq: 0,
-    sender: role === 'buyer' ? reporter : owner,
-    text: opening,
-    sentAt: createdAt.toISOString(),
-  };
-  return {
-    targetId: id,
-    evidence: { kind: 'thread', owner, photos: [], messages: opening ? [request, ...said] : said },
-  };
+  return { targetId: id, evidence: { ...evidence, owner, messages } };
 };
 
 const asRequest = (claim: { listingTitle: string; message: string; createdAt: Date }): Request => ({

@@ -12,7 +12,7 @@ type Line = [label: string, text: string | null];
 const STYLE = `body{font:16px/1.5 system-ui,sans-serif;max-width:40rem;margin:2rem auto;padding:0 1rem}
 dt{margin-top:1rem;font-size:.85rem;font-weight:600}dd{margin:0;white-space:pre-wrap;overflow-wrap:anywhere}
 img{display:block;max-width:100%;margin-top:1rem}`;
-const LEFT_OUT = '(Directions and addresses are left out of copies. The moderators have them.)';
+const LEFT_OUT = '(Directions and addresses are left out of copies.)';
 
 const inUtc = (instant: string | Date) =>
   `${new Date(instant).toISOString().slice(0, 19).replace('T', ' ')} UTC`;
