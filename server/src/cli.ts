@@ -29,7 +29,7 @@ program
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(() => serve(settings()));
+  .action(async () => void (await serve(settings())));
 
 const moderator = program.command('moderator').description('add, list or remove staff accounts');
 moderator

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { api, EARTH_RADIUS_MI, pathOf, toRadians } from '@market/contract';
+import { api, EARTH_RADIUS_MI, toRadians } from '@market/contract';
 import sharp from 'sharp';
 import { io } from 'socket.io-client';
+import { callerOf } from '../../scripts/api-caller';
 
 export const PASSWORD = 'correct horse battery';
 export const MADISON = { zip: '53703', lat: 43.08, lng: -89.38 };
@@ -17,40 +18,9 @@ export const plainPhoto = (background = 'tomato', width = 64, height = 48) =>
     .jpeg()
     .toBuffer();
 
-/** Calls a running server as the holder of `token`. Tests, browser tests and benchmarks all use it. */
+/** A caller that can also upload a photo and open a socket. */
 export function clientOf(address, token?) {
-  /** Resolves to `{status, body, headers}`, whatever the status. */
-  async function attempt(endpoint, { params, query = {}, body, form = {}, file, key, headers } = {}) {
-    const search = new URLSearchParams(Object.entries(query).filter(([, value]) => value != null));
-    const upload = new FormData();
-    for (const [name, value] of Object.entries(form)) upload.append(name, value);
-    if (file) upload.append('file', new Blob([file]), 'upload');
-    const response = await fetch(`${address}/api${pathOf(endpoint, params)}?${search}`, {
-      method: endpoint.method,
-      body: file ? upload : JSON.stringify(body),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...(key && { 'idempotency-key': key }),
-        ...headers,
-      },
-    });
-    const isJson = response.headers.get('content-type')?.includes('json');
-    const content = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-    return {
-      status: response.status,
-      body: response.status === 204 ? undefined : content,
-      headers: response.headers,
-    };
-  }
-
-  /** Resolves to the reply, and throws on a refusal. */
-  async function call(endpoint, input?) {
-    const { status, body } = await attempt(endpoint, input);
-    if (status >= 400)
-      throw new Error(`${endpoint.method} ${endpoint.path} gave ${status}: ${JSON.stringify(body)}`);
-    return body;
-  }
+  const { attempt, call } = callerOf(address, token);
 
   /** An open socket, with every event so far in `heard` as `[name, payload]`. Close it when done. */
   async function connect() {

@@ -28,4 +28,5 @@ export async function serve(settings: Settings) {
     console.log(`  node ${process.argv[1]} moderator add EMAIL`);
   }
   app.startBackgroundWork();
+  return address;
 }
