@@ -4,6 +4,9 @@ import { MediaKey } from './fields';
 
 export const UPLOAD_LIMITS = { megabytes: 25, megapixels: 65, longestStoredEdge: 2560 } as const;
 
+/** A picture this much taller than it is wide keeps its length, so that a long shop page stays legible. */
+export const LONG_SCREENSHOT = { tallerThan: 1.9, width: 1440, height: 12_000 } as const;
+
 export const mediaApi = {
   uploadPhoto: endpoint({
     method: 'POST',

@@ -18,9 +18,10 @@ export const plainPhoto = (background = 'tomato', width = 64, height = 48) =>
     .jpeg()
     .toBuffer();
 
-/** A caller that can also upload a photo and open a socket. */
-export function clientOf(address, token?) {
-  const { attempt, call } = callerOf(address, token);
+/** A caller that can also upload a photo and open a socket. `around` wraps its every call. */
+export function clientOf(address, token?, around = (plainCall) => plainCall) {
+  const { attempt, call: plainCall } = callerOf(address, token);
+  const call = around(plainCall);
 
   /** An open socket, with every event so far in `heard` as `[name, payload]`. Close it when done. */
   async function connect() {
@@ -43,10 +44,10 @@ export function clientOf(address, token?) {
 /** A new neighbor who lives `at` a place. With `located: false` they share no location. */
 export async function signUp(
   address,
-  { name = 'Neighbor', at = MADISON, located = true, email = `${randomUUID()}@example.org` } = {},
+  { name = 'Neighbor', at = MADISON, located = true, email = `${randomUUID()}@example.org`, around = undefined } = {},
 ) {
   const { zip, lat, lng } = at;
-  const { token, user } = await clientOf(address).call(api.signUp, {
+  const { token, user } = await clientOf(address, undefined, around).call(api.signUp, {
     body: {
       email,
       password: PASSWORD,
@@ -56,7 +57,7 @@ export async function signUp(
       location: located && lat ? { lat, lng } : null,
     },
   });
-  const client = clientOf(address, token);
+  const client = clientOf(address, token, around);
   let spot;
   const ownSpot = () =>
     (spot ??= client.call(api.createSpot, {

@@ -1,4 +1,4 @@
-import { UPLOAD_LIMITS } from '@market/contract';
+import { LONG_SCREENSHOT, UPLOAD_LIMITS } from '@market/contract';
 import { encode } from 'blurhash';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
@@ -39,8 +39,7 @@ export interface CleanPhoto {
   placeholder: string;
 }
 
-const within = (edge: number) =>
-  ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
+const within = (width: number, height = width) => ({ width, height, fit: 'inside', withoutEnlargement: true }) as const;
 
 function refuseAsDamaged(): never {
   throw new Refused(422, 'damaged_photo', 'That photo is damaged or incomplete. Try another.');
@@ -54,9 +53,9 @@ async function openHeic(services: Services, file: Buffer) {
 }
 
 /** Passing through bare pixels leaves every kind of metadata behind. */
-async function reencode(source: Sharp): Promise<CleanPhoto> {
+async function reencode(source: Sharp, isLong: boolean): Promise<CleanPhoto> {
   const { data, info } = await source
-    .resize(within(UPLOAD_LIMITS.longestStoredEdge))
+    .resize(isLong ? within(LONG_SCREENSHOT.width, LONG_SCREENSHOT.height) : within(UPLOAD_LIMITS.longestStoredEdge))
     .flatten({ background: 'white' })
     .toColorspace('srgb')
     .raw()
@@ -81,9 +80,10 @@ export async function cleanPhoto(services: Services, file: Buffer): Promise<Clea
       'That file is not a photo. Use a JPEG, PNG, HEIC, WebP or AVIF picture.',
     );
   }
-  const { width, height, compression } = await sharp(file, { limitInputPixels: false })
+  const { autoOrient, compression } = await sharp(file, { limitInputPixels: false })
     .metadata()
     .catch(refuseAsDamaged);
+  const { width, height } = autoOrient;
   if (width * height > UPLOAD_LIMITS.megapixels * 1e6) {
     throw new Refused(
       413,
@@ -96,6 +96,6 @@ export async function cleanPhoto(services: Services, file: Buffer): Promise<Clea
   if (queue.pendingCount >= MOST_WAITING)
     throw tooMany('The server is busy with photos. Try again in a moment.', 3);
   return queue(async () =>
-    reencode(isHeic ? await openHeic(services, file) : sharp(file, { failOn: 'error' }).autoOrient()),
+    reencode(isHeic ? await openHeic(services, file) : sharp(file, { failOn: 'error' }).autoOrient(), height > width * LONG_SCREENSHOT.tallerThan),
   ).catch(refuseAsDamaged);
 }

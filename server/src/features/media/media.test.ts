@@ -14,7 +14,7 @@ const blank = (width, height, background = 'white') =>
   sharp({ create: { width, height, channels: 4, background } });
 
 test('a stored photo is upright, in two sizes, and has no metadata', async () => {
-  const tagged = await sharp(await plainPhoto('green', 3000, 1500))
+  const tagged = await sharp(await plainPhoto('green', 3000, 2250))
     .withExif({ IFD0: { Artist: 'A. Grower' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '43/1 4/1 30/1' } })
     .withMetadata({ orientation: 6 })
     .toBuffer();
@@ -26,11 +26,16 @@ test('a stored photo is upright, in two sizes, and has no metadata', async () =>
     ['feed', 900],
   ]) {
     const stored = await sharp((await fetchPhoto(owner, key, size)).body).metadata();
-    expect(stored).toMatchObject({ format: 'jpeg', width: height / 2, height });
+    expect(stored).toMatchObject({ format: 'jpeg', width: height * 0.75, height });
     expect([stored.exif, stored.xmp, stored.iptc, stored.icc, stored.orientation].filter(Boolean)).toEqual(
       [],
     );
   }
+});
+
+test('a long screenshot keeps its length', async () => {
+  const file = await plainPhoto('white', 1080, 7000);
+  expect(await owner.call(api.uploadPhoto, { file })).toMatchObject({ width: 1080, height: 7000 });
 });
 
 test.each([
