@@ -14,7 +14,10 @@ export type Caller = ReturnType<typeof callerOf>;
 /** Calls a running server as the holder of `token`. The demo, the tests and the benchmarks all use it. */
 export function callerOf(address: string, token?: string) {
   /** Resolves to `{status, body, headers}`, whatever the status. */
-  async function attempt(endpoint: Endpoint, { params, query = {}, body, form = {}, file, key, headers }: AnyInput = {}) {
+  async function attempt(
+    endpoint: Endpoint,
+    { params, query = {}, body, form = {}, file, key, headers }: AnyInput = {},
+  ) {
     const search = new URLSearchParams(Object.entries(query).filter(([, value]) => value != null));
     const upload = new FormData();
     for (const [name, value] of Object.entries(form)) upload.append(name, value);
@@ -31,13 +34,18 @@ export function callerOf(address: string, token?: string) {
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     const content: unknown = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-    return { status: response.status, body: response.status === 204 ? undefined : content, headers: response.headers };
+    return {
+      status: response.status,
+      body: response.status === 204 ? undefined : content,
+      headers: response.headers,
+    };
   }
 
   /** Resolves to the reply, and throws on a refusal. */
   async function call<E extends Endpoint>(endpoint: E, input?: Partial<Sent<E>> & Extras) {
     const { status, body } = await attempt(endpoint, input as AnyInput);
-    if (status >= 400) throw new Error(`${endpoint.method} ${endpoint.path} gave ${status}: ${JSON.stringify(body)}`);
+    if (status >= 400)
+      throw new Error(`${endpoint.method} ${endpoint.path} gave ${status}: ${JSON.stringify(body)}`);
     return body as Reply<E>;
   }
 

@@ -18,15 +18,26 @@ export async function settleSampleTown(address: string, password: string, modera
 
   async function openStall(handle: string, { name, pin, goods }: Stall) {
     const seller = await join(handle, `${name} keeper`, pin);
-    await seller.call(api.createSpot, { body: { ...pin, label: 'Front porch', hours: HOURS, directions: 'Look for the green cooler.' } });
+    await seller.call(api.createSpot, {
+      body: { ...pin, label: 'Front porch', hours: HOURS, directions: 'Look for the green cooler.' },
+    });
     const posted = new Map<string, Listing>();
     for (const { fields, shape, color } of goods) {
       const { key } = await seller.call(api.uploadPhoto, { file: await drawGoods(shape, color) });
       posted.set(fields.title, await seller.call(api.createListing, { body: { ...fields, photos: [key] } }));
     }
     const listing = (title: string) => posted.get(title) as Listing;
-    const market = { name, story: 'A sample Market, to show how a real one looks.', coverKey: [...posted.values()][2]?.photos[0] };
-    const terms = { paymentHandles: [{ label: 'Cash', value: 'At pickup' }], deliveryEnabled: true, deliveryRadiusMi: 5, deliveryFeeCents: 300 };
+    const market = {
+      name,
+      story: 'A sample Market, to show how a real one looks.',
+      coverKey: [...posted.values()][2]?.photos[0],
+    };
+    const terms = {
+      paymentHandles: [{ label: 'Cash', value: 'At pickup' }],
+      deliveryEnabled: true,
+      deliveryRadiusMi: 5,
+      deliveryFeeCents: 300,
+    };
     await seller.call(api.updateOwnMarket, { body: { ...market, ...terms } });
     return { ...seller, listing, idsOf: (...titles: string[]) => titles.map((title) => listing(title).id) };
   }
@@ -35,30 +46,67 @@ export async function settleSampleTown(address: string, password: string, modera
   const kitchen = await openStall('kitchen', STALLS.kitchen);
   const orchard = await openStall('orchard', STALLS.orchard);
   const garden = await openStall('garden', STALLS.garden);
-  for (const { marketId } of [kitchen, orchard, garden]) await buyer.call(api.followMarket, { params: { id: marketId } });
+  for (const { marketId } of [kitchen, orchard, garden])
+    await buyer.call(api.followMarket, { params: { id: marketId } });
 
   // The honey and the jam stay in the queue.
   const approved = kitchen.idsOf('Sourdough loaf', 'Eggs');
   for (const { id, version, targetId } of (await moderator.call(api.listCases)).items) {
-    if (approved.includes(targetId)) await moderator.call(api.decideCase, { params: { id }, body: { version, outcome: 'approve' } });
+    if (approved.includes(targetId))
+      await moderator.call(api.decideCase, { params: { id }, body: { version, outcome: 'approve' } });
   }
-  const report = { targetType: 'listing', targetId: orchard.listing('Plums').id, reason: 'spam', text: 'A sample report.' } as const;
+  const report = {
+    targetType: 'listing',
+    targetId: orchard.listing('Plums').id,
+    reason: 'spam',
+    text: 'A sample report.',
+  } as const;
   await buyer.call(api.createReport, { body: report });
 
   const hour = startOfHour(new Date());
-  const lasting = (start: Date) => ({ startsAt: start.toISOString(), endsAt: addHours(start, 4).toISOString() });
-  await garden.call(api.createDrop, { body: { title: 'Picked today', ...lasting(hour), listingIds: garden.idsOf('Heirloom tomatoes', 'Kale') } });
-  await orchard.call(api.createDrop, { body: { title: 'Fruit day', ...lasting(addDays(hour, 2)), listingIds: orchard.idsOf('Apples', 'Peaches') } });
-  await garden.call(api.createBasket, { body: { title: 'Soup basket', priceCents: 900, listingIds: garden.idsOf('Heirloom tomatoes', 'Kale', 'Carrots') } });
+  const lasting = (start: Date) => ({
+    startsAt: start.toISOString(),
+    endsAt: addHours(start, 4).toISOString(),
+  });
+  await garden.call(api.createDrop, {
+    body: { title: 'Picked today', ...lasting(hour), listingIds: garden.idsOf('Heirloom tomatoes', 'Kale') },
+  });
+  await orchard.call(api.createDrop, {
+    body: {
+      title: 'Fruit day',
+      ...lasting(addDays(hour, 2)),
+      listingIds: orchard.idsOf('Apples', 'Peaches'),
+    },
+  });
+  await garden.call(api.createBasket, {
+    body: {
+      title: 'Soup basket',
+      priceCents: 900,
+      listingIds: garden.idsOf('Heirloom tomatoes', 'Kale', 'Carrots'),
+    },
+  });
 
-  await orchard.call(api.createClaim, { ...byId(garden.listing('Zucchini')), body: { message: 'Could I have two?' } });
-  const claim = await buyer.call(api.createClaim, { ...byId(garden.listing('Sunny raised bed')), body: { message: 'I would like to grow beans.' } });
+  await orchard.call(api.createClaim, {
+    ...byId(garden.listing('Zucchini')),
+    body: { message: 'Could I have two?' },
+  });
+  const claim = await buyer.call(api.createClaim, {
+    ...byId(garden.listing('Sunny raised bed')),
+    body: { message: 'I would like to grow beans.' },
+  });
   const { threadId } = await garden.call(api.approveClaim, byId(claim));
-  await garden.call(api.postMessage, { params: { id: String(threadId) }, body: { text: 'It is yours. Come by on Saturday.' } });
+  await garden.call(api.postMessage, {
+    params: { id: String(threadId) },
+    body: { text: 'It is yours. Come by on Saturday.' },
+  });
 
   const date = hour.toISOString().slice(0, 10);
-  await garden.call(api.addLedgerEntry, { body: { kind: 'sale', amountCents: 2000, date, note: 'Farm stand' } });
-  await garden.call(api.addLedgerEntry, { body: { kind: 'expense', expenseCategory: 'seed', amountCents: 500, date } });
+  await garden.call(api.addLedgerEntry, {
+    body: { kind: 'sale', amountCents: 2000, date, note: 'Farm stand' },
+  });
+  await garden.call(api.addLedgerEntry, {
+    body: { kind: 'expense', expenseCategory: 'seed', amountCents: 500, date },
+  });
 
   return { buyer, garden, orchard, kitchen };
 }

@@ -9,12 +9,30 @@ export interface Good {
 
 const offer =
   (type: ListingFields['type']) =>
-  (title: string, categoryId: CategoryId, shape: Shape, color: string, more: Partial<ListingFields> = {}): Good => ({
-    fields: { type, title, categoryId, description: 'A sample listing. Nothing here is really on offer.', ...more },
+  (
+    title: string,
+    categoryId: CategoryId,
+    shape: Shape,
+    color: string,
+    more: Partial<ListingFields> = {},
+  ): Good => ({
+    fields: {
+      type,
+      title,
+      categoryId,
+      description: 'A sample listing. Nothing here is really on offer.',
+      ...more,
+    },
     shape,
     color,
   });
-const [sell, free, trade, wanted, plot] = [offer('sell'), offer('free'), offer('trade'), offer('wanted'), offer('plot')];
+const [sell, free, trade, wanted, plot] = [
+  offer('sell'),
+  offer('free'),
+  offer('trade'),
+  offer('wanted'),
+  offer('plot'),
+];
 const at = (priceCents: number, unit: string) => ({ priceCents, unit, quantity: 12 });
 const year = new Date().getFullYear();
 
@@ -51,7 +69,11 @@ export const STALLS = {
     name: 'Sample Kitchen',
     pin: { zip: '53704', lat: 43.11, lng: -89.34 },
     goods: [
-      sell('Sourdough loaf', 'baked-goods', 'loaf', '#b9772f', { ...at(900, 'loaf'), ingredients: 'Wheat flour, water, salt', allergens: 'Wheat' }),
+      sell('Sourdough loaf', 'baked-goods', 'loaf', '#b9772f', {
+        ...at(900, 'loaf'),
+        ingredients: 'Wheat flour, water, salt',
+        allergens: 'Wheat',
+      }),
       sell('Eggs', 'eggs', 'egg', '#d9a877', at(500, 'dozen')),
       sell('Honey', 'honey', 'jar', '#e0a012', at(1200, 'jar')),
       sell('Strawberry jam', 'preserves', 'jar', '#b3202f', at(700, 'jar')),

@@ -44,7 +44,13 @@ export function clientOf(address, token?, around = (plainCall) => plainCall) {
 /** A new neighbor who lives `at` a place. With `located: false` they share no location. */
 export async function signUp(
   address,
-  { name = 'Neighbor', at = MADISON, located = true, email = `${randomUUID()}@example.org`, around = undefined } = {},
+  {
+    name = 'Neighbor',
+    at = MADISON,
+    located = true,
+    email = `${randomUUID()}@example.org`,
+    around = undefined,
+  } = {},
 ) {
   const { zip, lat, lng } = at;
   const { token, user } = await clientOf(address, undefined, around).call(api.signUp, {

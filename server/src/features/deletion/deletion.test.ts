@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { clientOf, PASSWORD } from '../../../test/client';
 import { itemsOf } from '../../../test/dealings';
-import { fixedDrafts } from '../../../test/fixed-drafts';
+import { fixedDrafts, photoOf } from '../../../test/fixed-drafts';
 import { takeGrandTour } from '../../../test/grand-tour';
 import { storedFiles } from '../../../test/stored-files';
 import { useTestApp } from '../../../test/test-app';
@@ -25,15 +25,27 @@ beforeAll(async () => {
   [me, friend] = [await town.signUp({ name: NAME, around }), await town.signUp({ around })];
   const staff = await town.moderator();
   const moderator = { ...staff, ...clientOf(town.address, staff.token, around) };
-  await takeGrandTour({ me, friend, rival: await town.signUp({ around }), moderator, word: WORD });
+  await takeGrandTour({
+    me,
+    friend,
+    rival: await town.signUp({ around }),
+    moderator,
+    word: WORD,
+    picture: await photoOf('tomatoes'),
+  });
   const files = await town.db.select().from(media).where(eq(media.ownerId, me.id));
   traces = [me.id, me.marketId, me.email, NAME, WORD, ...files.map(({ key }) => key)];
 });
 
 async function placesWithTraces() {
-  const places = storedFiles(town.app.services.settings.DATA_DIR).filter((name) => traces.some((trace) => name.startsWith(trace)));
+  const places = storedFiles(town.app.services.settings.DATA_DIR).filter((name) =>
+    traces.some((trace) => name.startsWith(trace)),
+  );
   for (const table of await tableNames(town.db)) {
-    const rows = await queryRows(town.db, sql`select whole::text as row from ${sql.identifier(table)} whole where whole::text ~* ${traces.join('|')}`);
+    const rows = await queryRows(
+      town.db,
+      sql`select whole::text as row from ${sql.identifier(table)} whole where whole::text ~* ${traces.join('|')}`,
+    );
     places.push(...rows.map(({ row }) => `${table} ${row}`));
   }
   return places.sort();
@@ -59,7 +71,12 @@ test('the other party keeps their own messages, and the same email can start aga
   expect(new Set(threads.map(({ other }) => other.displayName))).toEqual(new Set(['Deleted user']));
   expect(threads.map(({ lastMessage }) => lastMessage?.text)).toContain('Thank you');
 
-  expect((await town.stranger.attempt(api.signIn, { body: { email: me.email, password: PASSWORD } })).status).toBe(401);
+  expect(
+    (await town.stranger.attempt(api.signIn, { body: { email: me.email, password: PASSWORD } })).status,
+  ).toBe(401);
   const again = await town.signUp({ email: me.email });
-  expect([await itemsOf(again, api.listOwnListings), await itemsOf(again, api.listThreads)]).toEqual([[], []]);
+  expect([await itemsOf(again, api.listOwnListings), await itemsOf(again, api.listThreads)]).toEqual([
+    [],
+    [],
+  ]);
 });

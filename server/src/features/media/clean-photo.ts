@@ -39,7 +39,8 @@ export interface CleanPhoto {
   placeholder: string;
 }
 
-const within = (width: number, height = width) => ({ width, height, fit: 'inside', withoutEnlargement: true }) as const;
+const within = (width: number, height = width) =>
+  ({ width, height, fit: 'inside', withoutEnlargement: true }) as const;
 
 function refuseAsDamaged(): never {
   throw new Refused(422, 'damaged_photo', 'That photo is damaged or incomplete. Try another.');
@@ -55,7 +56,11 @@ async function openHeic(services: Services, file: Buffer) {
 /** Passing through bare pixels leaves every kind of metadata behind. */
 async function reencode(source: Sharp, isLong: boolean): Promise<CleanPhoto> {
   const { data, info } = await source
-    .resize(isLong ? within(LONG_SCREENSHOT.width, LONG_SCREENSHOT.height) : within(UPLOAD_LIMITS.longestStoredEdge))
+    .resize(
+      isLong
+        ? within(LONG_SCREENSHOT.width, LONG_SCREENSHOT.height)
+        : within(UPLOAD_LIMITS.longestStoredEdge),
+    )
     .flatten({ background: 'white' })
     .toColorspace('srgb')
     .raw()
@@ -96,6 +101,9 @@ export async function cleanPhoto(services: Services, file: Buffer): Promise<Clea
   if (queue.pendingCount >= MOST_WAITING)
     throw tooMany('The server is busy with photos. Try again in a moment.', 3);
   return queue(async () =>
-    reencode(isHeic ? await openHeic(services, file) : sharp(file, { failOn: 'error' }).autoOrient(), height > width * LONG_SCREENSHOT.tallerThan),
+    reencode(
+      isHeic ? await openHeic(services, file) : sharp(file, { failOn: 'error' }).autoOrient(),
+      height > width * LONG_SCREENSHOT.tallerThan,
+    ),
   ).catch(refuseAsDamaged);
 }
