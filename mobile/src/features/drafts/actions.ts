@@ -38,7 +38,7 @@ export function batchActions(accountId: string) {
       if (!card || !isEditable(currentPhase(accountId, card))) return [];
       const { content } = postFrom(card);
       if (!content) set(id, { checked: true });
-      return content ? { id, content } : [];
+      return content ? { id, content, refusal: postOfCard(accountId, card)?.refusal } : [];
     });
   }
 
@@ -86,7 +86,9 @@ export function batchActions(accountId: string) {
     },
 
     publish(ids: string[]) {
-      for (const { id, content } of check(ids)) move(id, { kind: 'publish', content });
+      for (const { id, content, refusal } of check(ids)) {
+        move(id, { kind: 'publish', content, discardedElsewhere: refusal?.code === 'draft_discarded' });
+      }
     },
 
     /** Takes a post back out of the outbox, unless the server may have it. */

@@ -46,6 +46,7 @@ export interface Edits {
 
 export type TypedRow = Required<Pick<Edits, 'title' | 'price' | 'unit'>>;
 export const BLANK_ROW: TypedRow = { title: '', price: '', unit: '' };
+export const FIRST_ROWS = [BLANK_ROW, BLANK_ROW, BLANK_ROW];
 
 /** One photo or product, from the moment it is picked until its listing is live. */
 export interface DraftCard {
@@ -121,9 +122,6 @@ export function phaseOf(card: DraftCard, post: Post | undefined): Phase {
 }
 
 export const isEditable = (phase: Phase) => phase === 'open' || phase === 'parked';
-
-export const canMerge = ({ draft, todo, discarded, postId }: DraftCard) =>
-  draft !== null && todo.length === 0 && !discarded && !postId;
 
 /** Nothing more will happen to it, so it can be cleared away. */
 export const isFinished = (card: DraftCard, phase: Phase) =>

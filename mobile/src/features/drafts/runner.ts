@@ -14,11 +14,11 @@ const FINISHED_CARD_HOURS = 12;
 const TRIES_ON_A_SERVER_FAULT = 3;
 
 /** A model that is missing, or keeps failing on a photo, must not leave its card spinning. */
-function shouldWait(problem: Problem, task: Task, earlierFailures: number) {
+function shouldWait(problem: Problem, task: Task, failures: number) {
   const modelFailed =
     problem.code === DRAFT_REFUSALS.unavailable ||
-    (problem.status === 500 && earlierFailures + 1 >= TRIES_ON_A_SERVER_FAULT);
-  return worthRetrying(problem) && !(LANES[task.kind] === 'read' && modelFailed);
+    (problem.status === 500 && failures >= TRIES_ON_A_SERVER_FAULT);
+  return worthRetrying(problem, failures) && !(LANES[task.kind] === 'read' && modelFailed);
 }
 
 async function run(accountId: string, card: DraftCard, task: Task, earlierFailures: number) {
@@ -31,7 +31,7 @@ async function run(accountId: string, card: DraftCard, task: Task, earlierFailur
     if (outcome.kind === 'done' && outcome.changes?.file) dropUnusedFiles(accountId, [outcome.changes.file]);
   } catch (error) {
     const problem = asProblem(error);
-    const waits = shouldWait(problem, task, earlierFailures);
+    const waits = shouldWait(problem, task, earlierFailures + 1);
     record({ kind: waits ? 'deferred' : 'refused', code: problem.code, message: problem.message });
     if (waits) throw problem;
     // A card with a draft shows no failure of its own.

@@ -3,7 +3,7 @@ import { awaits, type DraftCard, type Edits, type Naming, type Step, type Task }
 export type Move =
   | { kind: 'edit'; edits: Edits }
   | { kind: 'name'; naming: Naming }
-  | { kind: 'publish'; content: Extract<Step, { kind: 'post' }>['content'] }
+  | { kind: 'publish'; content: Extract<Step, { kind: 'post' }>['content']; discardedElsewhere?: boolean }
   | { kind: 'retry' | 'read-list' | 'discard' | 'undo' };
 
 /** The tasks that take a card's photo to a draft, from wherever it has got to. */
@@ -36,14 +36,12 @@ export function afterMove(card: DraftCard, move: Move, id: string): DraftCard {
     }
     case 'publish': {
       const post: Task = { kind: 'post', content: move.content, id };
+      const earlier: Task[] = move.discardedElsewhere
+        ? [...card.todo, { kind: 'restore', id: `${id}/restore` }]
+        : card.todo;
       // The post carries all that a naming would change, so it need not wait for one.
-      const first = card.draft && card.todo.every(({ kind }) => kind === 'name');
-      return {
-        ...card,
-        ticked: false,
-        postId: id,
-        todo: first ? [post, ...card.todo] : [...card.todo, post],
-      };
+      const first = card.draft && earlier.every(({ kind }) => kind === 'name');
+      return { ...card, ticked: false, postId: id, todo: first ? [post, ...earlier] : [...earlier, post] };
     }
     case 'retry':
       if (card.draft || awaits(card, 'draft')) return card;

@@ -93,6 +93,7 @@ export function shownOn(card: DraftCard) {
     varieties: proposal.varieties ?? [],
     remembered,
     restock: Boolean(edits.restock && remembered?.canRestock),
+    asksRestock: Boolean(remembered?.canRestock) && edits.restock === undefined,
     unsure: proposal.confidence === 'unsure' && !edits.confirmed && edits.title === undefined,
     asksSameRecipe:
       Boolean(remembered?.recipe) && (edits.sameRecipe ?? edits.ingredients ?? edits.allergens) === undefined,

@@ -1,5 +1,5 @@
 import { DRAFT_REFUSALS, type AIDraft } from '@market/contract';
-import { awaits, BLANK_ROW, cardForDraft, pendingNaming, type DraftCard, type Task } from './card';
+import { awaits, FIRST_ROWS, cardForDraft, pendingNaming, type DraftCard, type Task } from './card';
 
 export type Outcome =
   | { kind: 'done'; changes?: Partial<Pick<DraftCard, 'file' | 'shrunk' | 'photoKey' | 'draft'>> }
@@ -38,7 +38,7 @@ function afterListing(card: DraftCard, task: Task, drafts: AIDraft[], unreadable
   if (awaits(card, 'name')) return [{ ...card, draft: null }, ...products];
   if (!unreadable && drafts.length > 0) return products;
   const photoKey = card.photoKey ?? card.draft?.sourcePhotoKey ?? null;
-  return [{ ...card, photoKey, draft: null, rows: [BLANK_ROW] }, ...products];
+  return [{ ...card, photoKey, draft: null, rows: FIRST_ROWS }, ...products];
 }
 
 /** The cards that stand in place of this one once its first task has an outcome. A stale outcome changes nothing. */

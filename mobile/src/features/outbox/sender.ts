@@ -55,14 +55,14 @@ function park(accountId: string, post: Post, { message, status, code, fields }: 
 }
 
 /** One request at a time, so that what has been uploaded is never sent twice. */
-async function takeNextStep(accountId: string, post: Post) {
+async function takeNextStep(accountId: string, post: Post, earlierFailures: number) {
   try {
     const file = nextUpload(post);
     if (!file) return await publish(accountId, post);
     recordEvent(accountId, post.id, { kind: 'uploaded', file, as: await upload(accountId, post, file) });
   } catch (error) {
     const problem = asProblem(error);
-    if (!worthRetrying(problem)) return park(accountId, post, problem);
+    if (!worthRetrying(problem, earlierFailures + 1)) return park(accountId, post, problem);
     recordEvent(accountId, post.id, { kind: 'deferred', reason: problem.message });
     throw problem;
   }
@@ -77,6 +77,6 @@ export function startSending(accountId: string) {
   return startWorker(({ online, running, resting }) => {
     const post = nextToSend(posts.all());
     if (!post || !online || running.size > 0 || resting.has(post.id)) return [];
-    return [{ id: post.id, run: () => takeNextStep(accountId, post) }];
+    return [{ id: post.id, run: (earlierFailures) => takeNextStep(accountId, post, earlierFailures) }];
   });
 }

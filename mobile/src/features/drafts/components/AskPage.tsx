@@ -8,11 +8,11 @@ import { useBatchActions } from '../actions';
 import { isEditable, phaseOf } from '../card';
 import { useCards } from '../cards';
 import { useAddPhotos, useCatalogue, useOtherDevicesWork, usePublishing } from '../hooks';
+import { earlierLookAlike } from '../merge-rules';
 import { useScrollToNew } from '../use-scroll-to-new';
 import { BatchBar } from './BatchBar';
 import { BatchCard } from './BatchCard';
 import { Invitation } from './Invitation';
-import { earlierLookAlike } from './merging';
 
 const CARDS_AT_ONCE = 60;
 
@@ -33,7 +33,7 @@ export function AskPage({ conversation, conversationLength, composer }: Props) {
   const [limit, setLimit] = useState(CARDS_AT_ONCE);
   const cards = all.slice(-limit).map((card) => {
     const post = posts.find(({ id }) => id === card.postId);
-    return { card, post, phase: phaseOf(card, post) };
+    return { card, post, phase: phaseOf(card, post), lookAlike: earlierLookAlike(card, all) };
   });
   const ticked = cards
     .filter(({ card, phase }) => card.ticked && isEditable(phase))
@@ -98,13 +98,8 @@ export function AskPage({ conversation, conversationLength, composer }: Props) {
               onPress={() => setLimit(limit + CARDS_AT_ONCE)}
             />
           )}
-          {cards.map(({ card, post }) => (
-            <BatchCard
-              key={card.id}
-              {...{ card, post }}
-              lookAlike={earlierLookAlike(card, all)}
-              onPublish={publish}
-            />
+          {cards.map(({ card, post, lookAlike }) => (
+            <BatchCard key={card.id} {...{ card, post, lookAlike }} onPublish={publish} />
           ))}
         </View>
         {conversation}

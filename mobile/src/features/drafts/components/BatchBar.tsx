@@ -1,34 +1,32 @@
 import { View } from 'react-native';
-import { countOf } from '@/lib';
 import { Button, ProgressBar, Text } from '@/ui';
 import { useBatchActions } from '../actions';
 import { isEditable, isFinished, type DraftCard, type Phase } from '../card';
 import { postFrom, shownOn } from '../shown';
 
-export interface PhasedCard {
+interface PhasedCard {
   card: DraftCard;
   phase: Phase;
+  lookAlike: DraftCard | undefined;
 }
 
 /** A card that asks a question, or lacks something, is ticked only by hand. */
-function isPlainlyReady({ card, phase }: PhasedCard) {
-  if (!isEditable(phase)) return false;
-  const { unsure, asksSameRecipe } = shownOn(card);
-  return !unsure && !asksSameRecipe && Boolean(postFrom(card).content);
+function isPlainlyReady({ card, phase, lookAlike }: PhasedCard) {
+  if (!isEditable(phase) || lookAlike) return false;
+  const { unsure, asksRestock, asksSameRecipe } = shownOn(card);
+  return !unsure && !asksRestock && !asksSameRecipe && Boolean(postFrom(card).content);
 }
 
-function standing(cards: PhasedCard[]) {
+function standing(cards: PhasedCard[], ready: number) {
   const count = (...phases: Phase[]) => cards.filter(({ phase }) => phases.includes(phase)).length;
-  const [working, drafts] = [count('working'), count('open', 'parked')];
+  const working = count('working');
   const total = working + count('open', 'parked', 'failed', 'list');
   if (working > 0)
     return { text: `${total - working} of ${total} drafted`, fraction: (total - working) / total };
 
-  const unsure = cards.filter(({ card, phase }) => isEditable(phase) && shownOn(card).unsure).length;
-  const toCheck = unsure + count('failed', 'list');
   const parts = [
-    drafts && countOf(drafts, 'draft'),
-    toCheck && `${toCheck} to check`,
+    ready && `${ready} ready`,
+    total - ready && `${total - ready} to check`,
     count('queued') && `${count('queued')} queued`,
     !total && count('sent') && `${count('sent')} posted`,
   ];
@@ -38,8 +36,8 @@ function standing(cards: PhasedCard[]) {
 /** How the batch stands, and what can be done to all of it. */
 export function BatchBar({ cards }: { cards: PhasedCard[] }) {
   const { tick, clearFinished } = useBatchActions();
-  const { text, fraction } = standing(cards);
   const ready = cards.filter(isPlainlyReady).map(({ card }) => card);
+  const { text, fraction } = standing(cards, ready.length);
   const open = cards.filter(({ phase }) => isEditable(phase));
   const selectable = open.length > 1 && ready.some(({ ticked }) => !ticked);
 
@@ -63,7 +61,7 @@ export function BatchBar({ cards }: { cards: PhasedCard[] }) {
             <Button
               small
               variant="plain"
-              label={ready.length === open.length ? 'Select all' : `Select ${ready.length} ready`}
+              label={ready.length === open.length ? 'Select all' : 'Select ready'}
               onPress={() => ready.forEach(({ id }) => tick(id, true))}
             />
           )}

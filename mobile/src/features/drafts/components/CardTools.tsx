@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Row, Sheet } from '@/ui';
 import { useBatchActions } from '../actions';
-import { canMerge, pendingNaming, type DraftCard } from '../card';
+import { pendingNaming, type DraftCard } from '../card';
+import { canMerge } from '../merge-rules';
 import { shownOn } from '../shown';
 import { croppablePhotos, CropSheet } from './CropSheet';
 import { EditSheet, RecipeSheet } from './EditSheet';

@@ -11,7 +11,7 @@ export function Invitation({ onAdd }: { onAdd: (source: PhotoSource) => unknown 
           <Icon name="sparkles" tone="action" />
         </View>
         <Heading variant="title" className="flex-1">
-          Snap it, check it, publish it
+          List from photos
         </Heading>
       </View>
       <Text variant="callout" tone="second">

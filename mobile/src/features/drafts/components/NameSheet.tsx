@@ -53,7 +53,7 @@ export function NameSheet({ title = 'What is it?', alternatives = [], onName, on
               <Row
                 key={item.id}
                 label={item.title}
-                value={categoryOf(item.categoryId).name}
+                detail={categoryOf(item.categoryId).name}
                 onPress={() => choose({ item })}
               />
             ),

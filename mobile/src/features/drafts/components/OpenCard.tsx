@@ -41,41 +41,38 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
     <View className="gap-2.5">
       <View className="flex-row gap-3">
         <CardPicture card={card} className="h-[84px] w-[84px]" />
-        <View className="flex-1">
-          <View className="-mr-2 -mt-2 flex-row items-start">
-            <Touchable
-              aria-label={`${shown.fullTitle}: change the item`}
-              shrink={1}
-              onPress={() => onTool('name')}
-              className="min-h-11 flex-1 flex-row items-center gap-1"
-            >
-              <Heading numberOfLines={2} className="shrink">
-                {shown.fullTitle || 'Untitled'}
-              </Heading>
-              <Icon name="chevron-down" size={15} tone="faint" />
-            </Touchable>
-            <Touchable
-              role="checkbox"
-              aria-label={`Select ${shown.fullTitle}`}
-              aria-checked={ticked}
-              onPress={() => tick(id, !ticked)}
-              className="h-11 w-11 items-center justify-center"
-            >
-              <TickMark ticked={ticked} />
-            </Touchable>
-          </View>
-          <Text variant="note" tone="second" numberOfLines={3} className="-mt-1.5">
+        <Touchable
+          aria-label={`${shown.fullTitle}: change the item`}
+          shrink={1}
+          onPress={() => onTool('name')}
+          className="flex-1 gap-0.5"
+        >
+          <Heading className="pr-8">
+            {shown.fullTitle || 'Untitled'}
+            {'\u00a0'}
+            <Icon name="chevron-down" size={14} tone="faint" />
+          </Heading>
+          <Text variant="note" tone="second" numberOfLines={3}>
             <Text strong variant="note" tone="second">
               {categoryOf(shown.categoryId).name}
             </Text>
             {shown.description && ` · ${shown.description}`}
           </Text>
-        </View>
+        </Touchable>
+        <Touchable
+          role="checkbox"
+          aria-label={`Select ${shown.fullTitle}`}
+          aria-checked={ticked}
+          onPress={() => tick(id, !ticked)}
+          className="absolute -right-2.5 -top-2.5 h-11 w-11 items-center justify-center"
+        >
+          <TickMark ticked={ticked} />
+        </Touchable>
       </View>
 
       {draft && <ItemQuestions draft={draft} {...prompts} />}
-      {lookAlike && <MergeQuestion card={card} into={lookAlike} />}
-      <MemoryQuestions {...prompts} />
+      {!shown.unsure &&
+        (lookAlike ? <MergeQuestion card={card} into={lookAlike} /> : <MemoryQuestions {...prompts} />)}
       <TermsStrip shown={shown} problems={problems} onEdit={(edits) => edit(id, edits)} />
       <Reminders {...prompts} />
       {faults.length > 0 && <Callout tone="danger" title="Needs fixing" message={faults.join('\n')} />}
@@ -94,7 +91,7 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
           small
           label={shown.restock ? 'Restock' : 'Publish'}
           busy={publishing}
-          className="ml-1"
+          className="ml-1 max-w-32 grow"
           onPress={onPublish}
         />
       </View>

@@ -1,7 +1,7 @@
 import { MIXED_BOX_ITEM_ID, type AIDraft } from '@market/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Checkbox, Chip, Icon, Text, type IconName } from '@/ui';
+import { Button, Chip, Icon, Text, type IconName } from '@/ui';
 import { STATUS_WORDS } from '@/features/listings';
 import { useBatchActions } from '../actions';
 import type { DraftCard } from '../card';
@@ -70,7 +70,14 @@ export function ItemQuestions({ card, shown, onTool, draft }: Props & { draft: A
 export function VarietyChips({ card, shown }: Omit<Props, 'onTool'>) {
   const { edit } = useBatchActions();
   return (
-    <View role="radiogroup" aria-label="Your varieties" className="flex-row flex-wrap gap-x-2">
+    <View
+      role="radiogroup"
+      aria-label="Your varieties"
+      className="-my-1 flex-row flex-wrap items-center gap-x-2 px-1"
+    >
+      <Text strong variant="label">
+        Variety
+      </Text>
       {shown.varieties.slice(0, MOST_VARIETIES).map(({ name }) => (
         <Chip
           key={name}
@@ -87,18 +94,29 @@ export function VarietyChips({ card, shown }: Omit<Props, 'onTool'>) {
 /** What the seller's earlier listings offer this one. */
 export function MemoryQuestions({ card, shown, onTool }: Props) {
   const { edit } = useBatchActions();
-  const { remembered, varieties, restock, asksSameRecipe } = shown;
+  const { draft, edits } = card;
+  const { remembered, varieties, asksSameRecipe } = shown;
   return (
     <>
-      {varieties.length > 0 && <VarietyChips {...{ card, shown }} />}
+      {varieties.some(({ name }) => name !== draft?.variety) && <VarietyChips {...{ card, shown }} />}
       {remembered?.canRestock && (
-        <Checkbox
-          label="Restock my earlier listing"
+        <Question
+          text="You listed this before"
           detail={`${remembered.title} · ${STATUS_WORDS[remembered.status].label}`}
-          className="px-1"
-          value={restock}
-          onChange={(next) => edit(card.id, { restock: next })}
-        />
+        >
+          <Chip
+            role="radio"
+            label="Restock it"
+            selected={edits.restock === true}
+            onPress={() => edit(card.id, { restock: true })}
+          />
+          <Chip
+            role="radio"
+            label="New listing"
+            selected={edits.restock === false}
+            onPress={() => edit(card.id, { restock: false })}
+          />
+        </Question>
       )}
       {asksSameRecipe && (
         <Question text="Same recipe as last time?" detail={recipeLine(remembered?.recipe)}>

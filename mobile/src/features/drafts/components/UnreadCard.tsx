@@ -4,7 +4,7 @@ import { useOnline } from '@/api';
 import { usePalette } from '@/theme';
 import { Button, Icon, IconButton, Text } from '@/ui';
 import { useBatchActions } from '../actions';
-import { BLANK_ROW, type DraftCard } from '../card';
+import { FIRST_ROWS, type DraftCard } from '../card';
 import { CardPicture } from './CardPicture';
 import type { Tool } from './tool';
 
@@ -49,13 +49,13 @@ export function WorkingCard({ card, onTool }: Props) {
     <View className="flex-row gap-3">
       <CardPicture card={card} className="h-[84px] w-[84px]" />
       <View className="flex-1 items-start">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2 self-stretch">
           {waiting ? (
             <Icon name="cloud-offline-outline" size={19} tone="faint" />
           ) : (
             <ActivityIndicator aria-hidden color={spinner} />
           )}
-          <Text strong variant="callout" className="shrink">
+          <Text strong variant="callout" className="flex-1">
             {waiting ? 'Waiting for signal' : (DOING[kind] ?? 'Drafting…')}
           </Text>
         </View>
@@ -119,7 +119,7 @@ export function FailedCard({ card, onTool }: Props) {
           variant="tinted"
           label="Write it myself"
           className="flex-auto"
-          onPress={() => (seenAsList ? setRows(id, [BLANK_ROW]) : onTool('name'))}
+          onPress={() => (seenAsList ? setRows(id, FIRST_ROWS) : onTool('name'))}
         />
       </View>
     </View>

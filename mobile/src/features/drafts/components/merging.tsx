@@ -6,49 +6,26 @@ import { notifyProblem } from '@/api';
 import { countOf } from '@/lib';
 import { Button, Callout, Checkbox, Chip, Sheet, Text } from '@/ui';
 import { useBatchActions } from '../actions';
-import { canMerge, type DraftCard } from '../card';
+import type { DraftCard } from '../card';
 import { useCards } from '../cards';
+import { canMerge, fitOneListing } from '../merge-rules';
 import { shownOn } from '../shown';
 import { CardPicture } from './CardPicture';
 import { Question } from './Prompts';
-
-const photoCount = (cards: DraftCard[]) => new Set(cards.flatMap(({ draft }) => draft?.photos ?? [])).size;
-const fitOneListing = (cards: DraftCard[]) =>
-  Math.max(cards.length, photoCount(cards)) <= DRAFT_LIMITS.merged;
-
-const looksLike = (a: DraftCard, b: DraftCard) =>
-  Boolean(b.draft && a.draft?.likeDraftIds.includes(b.draft.id));
-
-/** The later of two like cards offers to join the earlier. */
-export function earlierLookAlike(card: DraftCard, cards: DraftCard[]) {
-  if (card.edits.keptApart || !canMerge(card)) return undefined;
-  return cards.find(
-    (other) =>
-      other.order < card.order &&
-      (looksLike(card, other) || looksLike(other, card)) &&
-      canMerge(other) &&
-      fitOneListing([card, other]),
-  );
-}
 
 export function MergeQuestion({ card, into }: { card: DraftCard; into: DraftCard }) {
   const { merge, edit } = useBatchActions();
   const save = useMutation({ mutationFn: () => merge(into, [card]), onError: notifyProblem });
   return (
-    <View className="flex-row gap-2 pl-1">
-      <CardPicture card={into} className="mt-1 h-14 w-14" />
-      <View className="flex-1">
-        <Question text={`Same ${shownOn(into).fullTitle.toLowerCase()} as this photo?`}>
-          <Chip
-            icon="git-merge-outline"
-            label={save.isPending ? 'Merging…' : 'Merge'}
-            disabled={save.isPending}
-            onPress={() => save.mutate()}
-          />
-          <Chip label="Keep apart" onPress={() => edit(card.id, { keptApart: true })} />
-        </Question>
-      </View>
-    </View>
+    <Question text="The same as an earlier photo?">
+      <CardPicture card={into} className="h-10 w-10 self-center" />
+      <Chip
+        label={save.isPending ? 'Merging…' : 'Merge'}
+        disabled={save.isPending}
+        onPress={() => save.mutate()}
+      />
+      <Chip label="Keep apart" onPress={() => edit(card.id, { keptApart: true })} />
+    </Question>
   );
 }
 
@@ -62,7 +39,7 @@ export function MergeSheet({ card, onClose }: { card: DraftCard; onClose: () => 
   return (
     <Sheet
       open
-      title={`Merge into ${shownOn(card).fullTitle}`}
+      title="Merge cards"
       onClose={onClose}
       footer={
         <>
@@ -78,7 +55,7 @@ export function MergeSheet({ card, onClose }: { card: DraftCard; onClose: () => 
     >
       <Text variant="callout" tone="second">
         {others.length
-          ? `Their photos join this listing, up to ${DRAFT_LIMITS.merged} in all.`
+          ? `Their photos join ${shownOn(card).fullTitle}, up to ${DRAFT_LIMITS.merged} in all.`
           : 'There is no other open draft to merge.'}
       </Text>
       {others.map((other) => {
