@@ -1,7 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { api, DRAFT_REFUSALS } from '@market/contract';
+import { api, DRAFT_REFUSALS, showDollars } from '@market/contract';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { isRight, labelledPhotos } from '../../../test/labelled-photos';
@@ -48,6 +48,35 @@ test('the real models name goods, refuse what is not, and know a screenshot', as
   expect(refused).toBeGreaterThanOrEqual(9);
   const screenshot = await readFile(join(import.meta.dirname, '../../../test/shop-screenshot.png'));
   expect((await draft(screenshot)).body.error.code).toBe(DRAFT_REFUSALS.priceList);
+});
+
+test("a shop's page full of one kind of goods is read as a shop, not as those goods", async () => {
+  const { seller, draftKey, loadModels } = await townWith();
+  await loadModels();
+  const tile = await sharp(goods[0].path).resize(380, 380).toBuffer();
+  const products = ['Small Bunch', 'Large Bunch', 'Gift Bunch', 'Party Bunch'].map((title, index) => ({
+    title,
+    suggestedPriceCents: 350 + 100 * index,
+    left: 16 + (index % 2) * 396,
+    top: 16 + Math.floor(index / 2) * 460,
+  }));
+  const captions = products.map(
+    ({ title, suggestedPriceCents, left, top }) =>
+      `<text x="${left}" y="${top + 408}">${title}</text><text x="${left}" y="${top + 436}">${showDollars(suggestedPriceCents)}</text>`,
+  );
+  const page = `<svg width="808" height="936" font-size="22" font-family="sans-serif"><rect width="808" height="936" fill="white"/>${captions.join('')}</svg>`;
+  const tiles = products.map(({ left, top }) => ({ input: tile, left, top }));
+  const photoKey = await seller.upload(await sharp(Buffer.from(page)).composite(tiles).png().toBuffer());
+
+  expect((await draftKey(photoKey)).body.error?.code).toBe(DRAFT_REFUSALS.priceList);
+  const { drafts } = await seller.call(api.askAssistant, { body: { photoKeys: [photoKey] } });
+  expect(drafts).toMatchObject(
+    products.map(({ title, suggestedPriceCents }) => ({
+      title,
+      suggestedPriceCents,
+      photos: [expect.any(String)],
+    })),
+  );
 });
 
 test('with the small model alone, a second shot of published goods recalls them, and other goods do not', async () => {

@@ -5,6 +5,7 @@ import { Refused } from '../../platform/http/refusals';
 import { defineResource } from '../../platform/resources';
 import type { Viewer, Work } from '../../platform/work';
 import { readStoredFile, requireOwnPhotos } from '../media';
+import { productsIfShop } from './from-price-list';
 import { goods } from './goods';
 import { createLanguageModel } from './language-model';
 import { muchLike, type Seen } from './likeness';
@@ -33,12 +34,11 @@ export async function lookAtPhoto(work: Work, seller: Viewer, photoKey: string) 
 /** The slow half of drafting, which holds no transaction. */
 export async function proposeFromPhoto(work: Work, seller: Viewer, photoKey: string): Promise<NewDraft> {
   const { photo, sighting } = await lookAtPhoto(work, seller, photoKey);
-  if (sighting.kind === 'goods') return proposeFromSighting(work, seller, photoKey, photo, sighting);
-  throw new Refused(
-    422,
-    sighting.kind === 'writing' ? DRAFT_REFUSALS.priceList : DRAFT_REFUSALS.noGoods,
-    UNREADABLE_PHOTO,
-  );
+  if (sighting.kind === 'other') throw new Refused(422, DRAFT_REFUSALS.noGoods, UNREADABLE_PHOTO);
+  if (sighting.kind !== 'goods' || (sighting.mayBeWriting && (await productsIfShop(work, photoKey, photo)))) {
+    throw new Refused(422, DRAFT_REFUSALS.priceList, UNREADABLE_PHOTO);
+  }
+  return proposeFromSighting(work, seller, photoKey, photo, sighting);
 }
 
 export async function proposeFromSighting(

@@ -2,7 +2,13 @@ import { UNREADABLE_PHOTO } from '@market/contract';
 import { Refused } from '../../platform/http/refusals';
 import type { Viewer, Work } from '../../platform/work';
 import { lookAtPhoto, proposeFromSighting, saveProposal } from './from-photo';
-import { readPriceList, savePriceList, type PriceList } from './from-price-list';
+import {
+  productsIfShop,
+  readPriceList,
+  savePriceList,
+  withPictures,
+  type PriceList,
+} from './from-price-list';
 import { presentDrafts } from './present';
 import type { DraftRow, NewDraft } from './tables';
 
@@ -12,8 +18,11 @@ async function readPicture(work: Work, seller: Viewer, photoKey: string): Promis
   let failure = UNREADABLE_PHOTO;
   try {
     const { photo, sighting } = await lookAtPhoto(work, seller, photoKey);
-    if (sighting.kind === 'goods')
+    if (sighting.kind === 'goods') {
+      const products = await productsIfShop(work, photoKey, photo);
+      if (products) return { priceList: await withPictures(work, photoKey, products) };
       return { proposal: await proposeFromSighting(work, seller, photoKey, photo, sighting) };
+    }
     if (sighting.kind === 'writing') return { priceList: await readPriceList(work, seller, photoKey) };
   } catch (error) {
     if (!(error instanceof Refused) || error.code === 'invalid' || error.status === 429) throw error;

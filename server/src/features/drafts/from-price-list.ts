@@ -4,6 +4,7 @@ import { defineResource } from '../../platform/resources';
 import type { Viewer, Work } from '../../platform/work';
 import { keepFile, readStoredFile, requireOwnPhotos, type StagedFile } from '../media';
 import { stagePart } from './cropping';
+import { hasFlatGround } from './flat-ground';
 import { goods } from './goods';
 import { blankPrice, type Price } from './price-rules';
 import { createScreenshotReader, ReaderBusy, type Product } from './screenshots';
@@ -21,29 +22,40 @@ export interface PriceList {
   products: (Product & { picture: StagedFile | null })[];
 }
 
-/** The slow half, which holds no transaction. No products means that the writing could not be read. */
-export async function readPriceList(work: Work, seller: Viewer, photoKey: string): Promise<PriceList> {
-  await requireOwnPhotos(work, seller.id, [photoKey], 'photoKey');
+/** No products means that the writing could not be read. */
+export async function productsIn(work: Work, photoKey: string): Promise<Product[]> {
+  try {
+    return await screenshotReader.of(work).read(await readStoredFile(work, photoKey, 'detail'));
+  } catch (err) {
+    if (err instanceof ReaderBusy) {
+      throw new Refused(429, DRAFT_REFUSALS.busy, 'Many price lists are being read. Try again in a moment.', {
+        retryAfterSeconds: 5,
+      });
+    }
+    work.log.error({ err }, 'A price list could not be read');
+    return [];
+  }
+}
+
+/** The products in a picture that passed for goods, if it is really a shop's page. A lone price tag does not make it one. */
+export async function productsIfShop(work: Work, photoKey: string, photo: Buffer) {
+  const products = (await hasFlatGround(photo)) ? await productsIn(work, photoKey) : [];
+  const priced = products.filter(({ priceCents }) => priceCents);
+  return priced.length > 1 || priced[0]?.box ? products : undefined;
+}
+
+export async function withPictures(work: Work, photoKey: string, read: Product[]): Promise<PriceList> {
   const screenshot = await readStoredFile(work, photoKey, 'detail');
-  const read = await screenshotReader
-    .of(work)
-    .read(screenshot)
-    .catch((err: unknown) => {
-      if (err instanceof ReaderBusy) {
-        throw new Refused(
-          429,
-          DRAFT_REFUSALS.busy,
-          'Many price lists are being read. Try again in a moment.',
-          { retryAfterSeconds: 5 },
-        );
-      }
-      work.log.error({ err }, 'A price list could not be read');
-      return [];
-    });
   const products = [];
   for (const product of read)
     products.push({ ...product, picture: product.box && (await stagePart(work, screenshot, product.box)) });
   return { photoKey, products };
+}
+
+/** The slow half, which holds no transaction. */
+export async function readPriceList(work: Work, seller: Viewer, photoKey: string) {
+  await requireOwnPhotos(work, seller.id, [photoKey], 'photoKey');
+  return withPictures(work, photoKey, await productsIn(work, photoKey));
 }
 
 function priceOf({ priceCents }: Product, unit: string): Price {

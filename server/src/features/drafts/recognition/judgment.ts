@@ -4,34 +4,40 @@ import { familyOf } from '../goods';
 import type { Label } from './labels';
 
 /** What the models make of a photo. `certainty` is the chance that this is right. */
-export type Judgment = { certainty: number } & (
-  | { kind: 'other' | 'writing' }
-  | { kind: 'goods'; item: CatalogueItem; alternatives: CatalogueItem[]; mixedHarvest: boolean }
-);
+export type Judgment = { certainty: number } & ({ kind: 'other' | 'writing' } | GoodsSeen);
+
+export interface GoodsSeen {
+  kind: 'goods';
+  item: CatalogueItem;
+  alternatives: CatalogueItem[];
+  mixedHarvest: boolean;
+  /** A shop's page that is full of one kind of goods passes for those goods, with only a trace of doubt. */
+  mayBeWriting: boolean;
+}
 
 export const CALIBRATION = {
   /** Turns cosines into log odds. */
   scale: 110,
   /** The large model's part of the two opinions. */
   largeShare: 0.6,
-  /** Head starts, in log odds: most of what neighbors photograph here is goods, and common goods. */
-  commonLead: 1.5,
-  notGoodsLead: 1.5,
+  /** What a rare item is held back by, in log odds, so that it does not beat a common look-alike by a hair. */
+  rarePenalty: 1.5,
   /** A variety is named, in place of its parent, when it holds this much of their joint chance. */
   varietyShare: 0.8,
   /** Below this certainty the large model is asked too. */
   secondOpinionBelow: 0.85,
   sureFrom: 0.8,
   mixedHarvestFrom: 0.1,
+  mayBeWritingFrom: 0.005,
 };
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 function chancesOf(labels: Label[], base: number[], large = base) {
-  const { scale, largeShare, commonLead, notGoodsLead } = CALIBRATION;
+  const { scale, largeShare, rarePenalty } = CALIBRATION;
   const logOdds = labels.map((label, index) => {
     const cosine = (1 - largeShare) * (base[index] ?? 0) + largeShare * (large[index] ?? 0);
-    return scale * cosine + (label.kind === 'goods' ? commonLead * Number(label.item.common) : notGoodsLead);
+    return scale * cosine - (label.kind === 'goods' && !label.item.common ? rarePenalty : 0);
   });
   const highest = Math.max(...logOdds);
   const odds = logOdds.map((value) => Math.exp(value - highest));
@@ -84,6 +90,7 @@ export function judge(labels: Label[], base: number[], large?: number[]): Judgme
   return {
     kind: 'goods',
     certainty: first.chance,
+    mayBeWriting: chanceOf('writing') >= CALIBRATION.mayBeWritingFrom,
     item: first.item,
     alternatives: others.slice(0, DRAFT_LIMITS.alternatives).map(({ item }) => item),
     mixedHarvest: candidates.some(

@@ -3,19 +3,14 @@ import { Refused } from '../../../platform/http/refusals';
 import { FairQueue, packVector, QueueFull, squashedFor, type PictureModel } from '../../../platform/models';
 import { defineResource } from '../../../platform/resources';
 import type { Services } from '../../../platform/work';
-import type { CatalogueItem } from '../catalogue';
 import { goods } from '../goods';
-import { isSure, judge, needsSecondOpinion } from './judgment';
+import { isSure, judge, needsSecondOpinion, type GoodsSeen } from './judgment';
 import { labelsFor } from './labels';
 import { ModelKeeper, type DraftingStatus } from './model-keeper';
 import { createScorer } from './scorer';
 
-export interface GoodsSighting {
-  kind: 'goods';
-  item: CatalogueItem;
-  alternatives: CatalogueItem[];
+export interface GoodsSighting extends GoodsSeen {
   sure: boolean;
-  mixedHarvest: boolean;
   /** The photo's packed vector, for telling like photos. */
   look: string;
 }
