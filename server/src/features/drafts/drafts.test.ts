@@ -304,6 +304,12 @@ describe("a seller's memory", () => {
     });
   });
 
+  test("never lends a mushroom's species to another photo", async () => {
+    const seller = await newSeller();
+    await seller.publish(await seller.draft(), { itemId: 'mushrooms', title: 'Chanterelles' });
+    expect(await seller.draft()).toMatchObject({ title: 'Tomatoes', remembered: null });
+  });
+
   test('keeps her varieties, each with its own price, after their listings are gone', async () => {
     const [seller, other] = [await newSeller(), await newSeller()];
     const first = await seller.publish(await seller.draft(), { variety: 'Cherokee Purple', priceCents: 600 });

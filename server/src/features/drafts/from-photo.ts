@@ -71,7 +71,9 @@ export async function proposeFromSighting(
 async function fromMemory(work: Work, seller: Viewer, seen: Seen, sighting: GoodsSighting) {
   await learnFromFormPost(work, seller.id, sighting.item);
   const earlier = await recallListing(work, seller.id, seen);
-  if (!earlier) return undefined;
+  // Her words may name a species, which no likeness between two photos can vouch for.
+  if (!earlier || earlier.categoryId === 'mushrooms' || sighting.item.categoryId === 'mushrooms')
+    return undefined;
   const { title, variety, description, categoryId, priceCents, unit } = earlier;
   const words = {
     itemId: earlier.itemId ?? goods.of(work).namedIn(title)?.id ?? null,

@@ -1,4 +1,5 @@
 import { DRAFT_REFUSALS } from '@market/contract';
+import { addMilliseconds } from 'date-fns';
 import { Refused } from '../../platform/http/refusals';
 import { defineResource } from '../../platform/resources';
 import type { Viewer, Work } from '../../platform/work';
@@ -78,6 +79,8 @@ export async function savePriceList(work: Work, seller: Viewer, { photoKey, prod
       ...priceOf(product, product.unit ?? goods.of(work).find(words.itemId)?.units[0] ?? 'each'),
       ownerId: seller.id,
       origin: 'screenshot',
+      // Keeps them in the list's order.
+      createdAt: addMilliseconds(work.now, saved.length),
       sourcePhotoKey: photoKey,
       photos: picture ? [picture.key] : [],
       confidence: product.priceCents === null ? 'unsure' : 'sure',

@@ -13,6 +13,11 @@ const PHOTOS_COMPARED = 200;
 const PRICES_RECALLED = 500;
 const LATEST_LISTINGS = 50;
 
+const offersGoods = and(
+  notInArray(listings.type, ['wanted', 'plot']),
+  notInArray(listings.status, ['rejected', 'removed']),
+);
+
 export const mentions = (item: CatalogueItem) => listingMentions([item.title, ...item.otherNames]);
 
 /** The seller's listings whose title names the item, however they were posted, latest first. */
@@ -21,13 +26,7 @@ export async function ownListingsOf(work: Work, sellerId: string, item: Catalogu
   const rows = await work.db
     .select({ id, title, priceCents, unit, photos, createdAt })
     .from(listings)
-    .where(
-      and(
-        eq(listings.ownerId, sellerId),
-        notInArray(listings.status, ['rejected', 'removed']),
-        mentions(item),
-      ),
-    )
+    .where(and(eq(listings.ownerId, sellerId), offersGoods, mentions(item)))
     .orderBy(desc(createdAt))
     .limit(LATEST_LISTINGS);
   return rows.filter((row) => goods.of(work).namedIn(row.title)?.id === item.id);
@@ -91,13 +90,7 @@ export async function recallListing(work: Work, sellerId: string, seen: Seen) {
     .select({ id, look, seenAs })
     .from(sellerMemories)
     .innerJoin(listings, withListing)
-    .where(
-      and(
-        eq(sellerMemories.ownerId, sellerId),
-        isNotNull(look),
-        notInArray(listings.status, ['rejected', 'removed']),
-      ),
-    )
+    .where(and(eq(sellerMemories.ownerId, sellerId), isNotNull(look), offersGoods))
     .orderBy(desc(createdAt))
     .limit(PHOTOS_COMPARED);
   const [match] = muchLike(seen, earlier);

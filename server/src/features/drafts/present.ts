@@ -1,4 +1,4 @@
-import { hasRecipe, type AIDraft } from '@market/contract';
+import { hasRecipe, midSentence, type AIDraft } from '@market/contract';
 import { onlyRow } from '../../platform/db/database';
 import type { Viewer, Work } from '../../platform/work';
 import { listingsByIds, type ShownListing } from '../listings';
@@ -16,9 +16,6 @@ function rememberedAs({ id, title, status, ingredients, allergens }: ShownListin
     recipe: ingredients || allergens ? { ingredients, allergens } : null,
   };
 }
-
-const questionFor = (title: string, other: string) =>
-  `${title} or ${other.charAt(0).toLowerCase()}${other.slice(1)}?`;
 
 /** One seller's drafts as replies show them. */
 export async function presentDrafts(work: Work, seller: Viewer, rows: DraftRow[]): Promise<AIDraft[]> {
@@ -44,7 +41,9 @@ export async function presentDrafts(work: Work, seller: Viewer, rows: DraftRow[]
       ...row,
       units: [...new Set([...(row.unit ? [row.unit] : []), ...(item?.units ?? [])])],
       question:
-        row.confidence === 'unsure' && alternatives[0] ? questionFor(row.title, alternatives[0].title) : null,
+        row.confidence === 'unsure' && alternatives[0]
+          ? `${row.title} or ${midSentence(alternatives[0].title)}?`
+          : null,
       alternatives: alternatives.map(({ id, title, categoryId }) => ({ itemId: id, title, categoryId })),
       varieties: varietiesIn(published.filter(({ itemId }) => family.includes(itemId ?? ''))),
       remembered: listing ? rememberedAs(listing) : null,

@@ -39,6 +39,7 @@ async function restock(work: Work, seller: Trader, listingId: string, draft: Dra
   }
   await stepListing(work, listingId, { kind: 'renew' }, seller.id);
   return editListing(work, seller, listingId, {
+    type: 'sell',
     priceCents: draft.suggestedPriceCents,
     unit: draft.unit,
     ...edits,
@@ -52,20 +53,18 @@ function remember(work: Work, draft: DraftRow, title: string, variety: string | 
   const named = title === draft.title ? undefined : goods.of(work).namedIn(title);
   const itemId = named?.id ?? (title === draft.title || variety ? draft.itemId : null);
   const { id: listingId, priceCents, unit } = listing;
-  return work.db
-    .insert(sellerMemories)
-    .values({
-      ownerId,
-      listingId,
-      itemId,
-      title,
-      variety,
-      priceCents,
-      unit,
-      look,
-      seenAs,
-      createdAt: work.now,
-    });
+  return work.db.insert(sellerMemories).values({
+    ownerId,
+    listingId,
+    itemId,
+    title,
+    variety,
+    priceCents,
+    unit,
+    look,
+    seenAs,
+    createdAt: work.now,
+  });
 }
 
 /** Returns the listing's id. The draft's lock makes repeated taps wait for the first, and find its listing. */
