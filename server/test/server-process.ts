@@ -9,7 +9,7 @@ import { builtFile } from '../packaged-files';
 import { clientOf } from './client';
 
 /** The built server in a process of its own. Without a DATA_DIR it gets a new one, removed when it stops. */
-export async function startServer(environment = {}) {
+export async function startServer(environment = {}, command = builtFile('cli.js')) {
   const scratch = environment.DATA_DIR ? undefined : mkdtempSync(join(tmpdir(), 'market-server-'));
   const env = {
     ...process.env,
@@ -19,7 +19,7 @@ export async function startServer(environment = {}) {
     LOG_LEVEL: 'error',
     ...environment,
   };
-  const child = spawn(process.execPath, [builtFile('cli.js'), 'serve'], {
+  const child = spawn(process.execPath, [command, 'serve'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
