@@ -1,2 +1,10 @@
-export { AppealAction } from './components/AppealAction';
-export { SuspensionNotice } from './components/SuspensionNotice';
+export { DeskPage } from './console/DeskPage';
+export { LookUpPage } from './console/LookUpPage';
+export { PersonPage } from './console/PersonPage';
+export { StaffConsole } from './console/StaffConsole';
+export { AppealAction } from './owner/AppealAction';
+export { RulesPage } from './owner/RulesPage';
+export { StandingPage } from './owner/StandingPage';
+export { SuspensionNotice } from './owner/SuspensionNotice';
+export { QueuePage } from './queue/QueuePage';
+export { ItemReviewPage } from './review/ItemReviewPage';

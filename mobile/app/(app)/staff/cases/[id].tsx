@@ -1,0 +1,1 @@
+export { ItemReviewPage as default } from '@/features/moderation';

@@ -1,0 +1,1 @@
+export { StandingPage as default } from '@/features/moderation';

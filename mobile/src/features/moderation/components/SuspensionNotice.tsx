@@ -1,3 +1,0 @@
-export function SuspensionNotice() {
-  return null;
-}
