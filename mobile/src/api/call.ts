@@ -46,6 +46,7 @@ export interface SendOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
+  responseType?: 'arraybuffer';
 }
 
 export const withoutBlanks = (values: object = {}) =>
@@ -61,7 +62,7 @@ async function multipart(file: LocalFile, fields?: object) {
 export async function send<E extends Endpoint>(
   endpoint: E,
   { params, query, body, form, file }: CallParts = {},
-  { idempotencyKey, signal, onProgress }: SendOptions = {},
+  { idempotencyKey, signal, onProgress, responseType }: SendOptions = {},
 ): Promise<Reply<E>> {
   const token = endpoint.access === 'public' ? null : useBearer.getState().token;
   try {
@@ -78,6 +79,7 @@ export async function send<E extends Endpoint>(
       },
       timeout: file || endpoint.path.startsWith('/ai/') ? TIMEOUT_MS.slow : TIMEOUT_MS.json,
       signal,
+      responseType,
       onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     });
     return status === 204 ? (undefined as Reply<E>) : data;
@@ -97,3 +99,7 @@ export const callApi = <E extends Endpoint>(
   endpoint: E,
   ...[input, options]: CallArguments<E, SendOptions>
 ) => send(endpoint, input as CallParts, options);
+
+/** The bytes of a download. */
+export const fetchFile = async (endpoint: Endpoint, params: CallParts['params']) =>
+  new Uint8Array((await send(endpoint, { params }, { responseType: 'arraybuffer' })) as unknown as ArrayBuffer);

@@ -8,7 +8,7 @@ export {
   setCached,
   setCachedItems,
 } from './cache';
-export { bearerHeaders, callApi, useBearer, type CallInput } from './call';
+export { bearerHeaders, callApi, fetchFile, useBearer, type CallInput } from './call';
 export { useForeground, useOnline } from './connectivity';
 export type { LocalFile } from './file-part';
 export { useApiMutation, useApiPages, useApiQuery } from './hooks';

@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-/** Offers a text file through the share sheet, where it can be kept or sent on. */
-export async function saveTextFile(name: string, mimeType: string, text: string) {
+/** Offers a file through the share sheet, where it can be kept or sent on. */
+export async function saveFile(name: string, mimeType: string, content: string | Uint8Array<ArrayBuffer>) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { callApi, notifyProblem, useApiMutation } from '@/api';
 import { useAccount } from '@/auth';
 import { notify } from '@/lib';
-import { saveTextFile } from '@/lib/save-file';
+import { saveFile } from '@/lib/save-file';
 import { forgetWhatWasSeen } from './forget';
 import type { SafetySubject } from './sheets';
 
@@ -29,7 +29,7 @@ export const useSavingCopy = (reportId: string) =>
   useMutation({
     async mutationFn() {
       const page: unknown = await callApi(api.getReportCopy, { params: { id: reportId } });
-      await saveTextFile(`report-${reportId.slice(0, 8)}.html`, 'text/html', String(page));
+      await saveFile(`report-${reportId.slice(0, 8)}.html`, 'text/html', String(page));
     },
     onError: notifyProblem,
   });

@@ -20,6 +20,8 @@ interface Props {
   /** A BlurHash. */
   placeholder?: string | null;
   fit?: 'cover' | 'contain';
+  /** A radius, in points. */
+  blur?: number;
   /** An API path to fetch in place of `/media/:key`. */
   path?: string;
   onSize?: (size: PhotoSize) => void;
@@ -33,6 +35,7 @@ export function Photo({
   size = 'feed',
   placeholder,
   fit = 'cover',
+  blur,
   path,
   onSize,
   className = '',
@@ -46,16 +49,17 @@ export function Photo({
     () => (stored ? { uri, headers: bearerHeaders(token) } : { uri }),
     [stored, uri, token],
   );
-  const blur = useMemo(() => (placeholder ? { blurhash: placeholder } : null), [placeholder]);
+  const preview = useMemo(() => (placeholder ? { blurhash: placeholder } : null), [placeholder]);
 
   return (
     <View aria-hidden={!label} className={`overflow-hidden bg-fill ${className}`} style={style}>
       <Image
         source={source}
         recyclingKey={uri}
-        placeholder={blur}
+        placeholder={preview}
         placeholderContentFit="cover"
         contentFit={fit}
+        blurRadius={blur}
         onLoad={onSize && (({ source: { width, height } }) => onSize({ width, height }))}
         accessibilityLabel={label}
         style={StyleSheet.absoluteFill}

@@ -23,12 +23,30 @@ import { OUTCOME_WORDS } from '../wording';
 const OUTCOME_CHOICES = OUTCOMES.map((value) => ({ value, label: OUTCOME_WORDS[value].label }));
 
 function PersonalAccountSheet({ email, onClose }: { email: string; onClose: () => void }) {
-  const name = useApiMutation(api.namePersonalAccount, { invalidates: [api.getStaffProfile], onSuccess: onClose });
-  const { control, submit, formState } = useSchemaForm(api.namePersonalAccount.body, { personalEmail: email });
+  const name = useApiMutation(api.namePersonalAccount, {
+    invalidates: [api.getStaffProfile],
+    onSuccess: onClose,
+  });
+  const { control, submit, formState } = useSchemaForm(api.namePersonalAccount.body, {
+    personalEmail: email,
+  });
   const save = submit((body) => name.mutateAsync({ body }));
   return (
-    <Sheet open title="Your personal account" onClose={onClose} dirty={formState.isDirty} footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}>
-      <TextField control={control} name="personalEmail" label="Its email address" inputMode="email" autoCapitalize="none" onSubmitEditing={save} />
+    <Sheet
+      open
+      title="Your personal account"
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Save" busy={formState.isSubmitting} onPress={save} />}
+    >
+      <TextField
+        control={control}
+        name="personalEmail"
+        label="Its email address"
+        inputMode="email"
+        autoCapitalize="none"
+        onSubmitEditing={save}
+      />
       <FormProblem control={control} />
     </Sheet>
   );
@@ -43,11 +61,15 @@ function StockReasonSheet({ reason, onClose }: { reason?: StockReason; onClose: 
     outcome: reason?.outcome ?? 'reject',
     text: reason?.text ?? '',
   });
-  const save = submit((body) => (reason ? update.mutateAsync({ params: { id: reason.id }, body }) : add.mutateAsync({ body })));
+  const save = submit((body) =>
+    reason ? update.mutateAsync({ params: { id: reason.id }, body }) : add.mutateAsync({ body }),
+  );
 
   async function confirmDelete({ id }: StockReason) {
     const message = 'It goes for every moderator. Past decisions keep their words.';
-    if (await askToConfirm({ title: 'Delete this reason?', message, confirmLabel: 'Delete', destructive: true }))
+    if (
+      await askToConfirm({ title: 'Delete this reason?', message, confirmLabel: 'Delete', destructive: true })
+    )
       remove.mutate({ params: { id } });
   }
 
@@ -60,7 +82,14 @@ function StockReasonSheet({ reason, onClose }: { reason?: StockReason; onClose: 
       footer={
         <>
           <Button label="Save" busy={formState.isSubmitting} onPress={save} />
-          {reason && <Button variant="plain-danger" label="Delete reason" busy={remove.isPending} onPress={() => confirmDelete(reason)} />}
+          {reason && (
+            <Button
+              variant="plain-danger"
+              label="Delete reason"
+              busy={remove.isPending}
+              onPress={() => confirmDelete(reason)}
+            />
+          )}
         </>
       }
     >
@@ -81,11 +110,26 @@ export function DeskPage() {
   return (
     <Screen title="Staff settings" back="/staff" onRefresh={reasons.refetch}>
       <RowGroup note="Cases about your personal account, and those that it reports, go to a colleague where there is one.">
-        <Row icon="settings-outline" label="Password, appearance and sign-out" detail={email} href="/settings" />
+        <Row
+          icon="settings-outline"
+          label="Password, appearance and sign-out"
+          detail={email}
+          href="/settings"
+        />
         <Row icon="people-outline" label="Community rules" href="/rules" />
-        <Row icon="person-outline" label="Your personal account" detail={personal?.email ?? 'Not named'} onPress={() => setSheet('personal')} />
+        <Row
+          icon="person-outline"
+          label="Your personal account"
+          detail={personal?.email ?? 'Not named'}
+          onPress={() => setSheet('personal')}
+        />
       </RowGroup>
-      <Section title="Stock reasons" action={<Button small variant="tinted" icon="add" label="Add reason" onPress={() => setSheet('new')} />}>
+      <Section
+        title="Stock reasons"
+        action={
+          <Button small variant="tinted" icon="add" label="Add reason" onPress={() => setSheet('new')} />
+        }
+      >
         <Text variant="note" tone="second">
           All moderators share these. Approve and Dismiss take one key, and give their first reason.
         </Text>

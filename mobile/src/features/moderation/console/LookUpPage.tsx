@@ -47,13 +47,21 @@ export function LookUpPage() {
               )}
               <StaffListings listings={listings} />
               {people.length + listings.length === 0 && (
-                <EmptyView icon="search-outline" title="Nothing found" message="Try an email address, or paste the listing’s link." />
+                <EmptyView
+                  icon="search-outline"
+                  title="Nothing found"
+                  message="Try an email address, or paste the listing’s link."
+                />
               )}
             </>
           )}
         </QueryView>
       ) : (
-        <EmptyView icon="search-outline" title="Find anyone or anything" message="Listings are found in any state, and you can open a case on each." />
+        <EmptyView
+          icon="search-outline"
+          title="Find anyone or anything"
+          message="Listings are found in any state, and you can open a case on each."
+        />
       )}
     </Screen>
   );

@@ -5,7 +5,18 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/api';
 import { countOf } from '@/lib';
-import { Button, Checkbox, FormProblem, QueryView, Row, RowGroup, Screen, Section, Sheet, useSchemaForm } from '@/ui';
+import {
+  Button,
+  Checkbox,
+  FormProblem,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Sheet,
+  useSchemaForm,
+} from '@/ui';
 import { CaseLine } from '../queue/CaseLine';
 import { STAFF_READS } from '../reads';
 import { DecisionList } from '../review/DecisionList';
@@ -17,7 +28,10 @@ import { StaffListings, useOpenCase } from './StaffListings';
 import { useNow } from './use-now';
 
 function DismissReportsSheet({ person, onClose }: { person: PersonFile; onClose: () => void }) {
-  const dismiss = useApiMutation(api.dismissReporter, { invalidates: STAFF_READS, success: 'Reports dismissed' });
+  const dismiss = useApiMutation(api.dismissReporter, {
+    invalidates: STAFF_READS,
+    success: 'Reports dismissed',
+  });
   const { control, submit, setValue, formState } = useSchemaForm(api.dismissReporter.body, {
     reportIds: person.openReports.map(({ id }) => id),
     reason: '',
@@ -36,7 +50,12 @@ function DismissReportsSheet({ person, onClose }: { person: PersonFile; onClose:
       footer={
         <>
           <FormProblem control={control} />
-          <Button label={`Dismiss ${countOf(chosen.length, 'report')}`} disabled={chosen.length === 0} busy={formState.isSubmitting} onPress={save} />
+          <Button
+            label={`Dismiss ${countOf(chosen.length, 'report')}`}
+            disabled={chosen.length === 0}
+            busy={formState.isSubmitting}
+            onPress={save}
+          />
         </>
       }
     >
@@ -54,7 +73,9 @@ function DismissReportsSheet({ person, onClose }: { person: PersonFile; onClose:
             label={report.title}
             detail={[REPORT_REASON_LABELS[report.reason], report.text].filter(Boolean).join(': ')}
             value={chosen.includes(report.id)}
-            onChange={(on) => setValue('reportIds', on ? [...chosen, report.id] : chosen.filter((id) => id !== report.id))}
+            onChange={(on) =>
+              setValue('reportIds', on ? [...chosen, report.id] : chosen.filter((id) => id !== report.id))
+            }
           />
         ))}
       </View>
@@ -68,7 +89,14 @@ function PersonDetails({ person }: { person: PersonFile }) {
   const [dismissing, setDismissing] = useState(false);
   const { id, marketId, history, cases, openReports } = person;
   const caseButton = (label: string, targetType: 'user' | 'market', targetId: string) => (
-    <Button small variant="secondary" label={label} className="grow" disabled={openCase.isPending} onPress={() => openCase.mutate({ body: { targetType, targetId } })} />
+    <Button
+      small
+      variant="secondary"
+      label={label}
+      className="grow"
+      disabled={openCase.isPending}
+      onPress={() => openCase.mutate({ body: { targetType, targetId } })}
+    />
   );
 
   return (
@@ -95,9 +123,19 @@ function PersonDetails({ person }: { person: PersonFile }) {
       {openReports.length > 0 && (
         <RowGroup title="Open reports that they sent">
           {openReports.map((report) => (
-            <Row key={report.id} label={report.title} detail={REPORT_REASON_LABELS[report.reason]} href={caseHref(report.caseId)} />
+            <Row
+              key={report.id}
+              label={report.title}
+              detail={REPORT_REASON_LABELS[report.reason]}
+              href={caseHref(report.caseId)}
+            />
           ))}
-          <Row destructive icon="close-circle-outline" label="Dismiss as bad faith" onPress={() => setDismissing(true)} />
+          <Row
+            destructive
+            icon="close-circle-outline"
+            label="Dismiss as bad faith"
+            onPress={() => setDismissing(true)}
+          />
         </RowGroup>
       )}
       <StaffListings listings={person.listings} />

@@ -94,7 +94,9 @@ export function Sidebar({ onKeys, onReverse }: { onKeys: () => void; onReverse: 
           current={path === '/staff/desk'}
           onPress={() => router.navigate('/staff/desk')}
         />
-        {HAS_KEYS && <Item label="Shortcuts" icon="keypad-outline" trailing={<KeyCap name="?" />} onPress={onKeys} />}
+        {HAS_KEYS && (
+          <Item label="Shortcuts" icon="keypad-outline" trailing={<KeyCap name="?" />} onPress={onKeys} />
+        )}
         <View className="grow" />
         {lastDecision && (
           <View className="gap-2 rounded-lg bg-recessed p-3">

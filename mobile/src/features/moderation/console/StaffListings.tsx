@@ -7,7 +7,10 @@ import { STAFF_READS } from '../reads';
 import { caseHref } from './shift';
 
 export const useOpenCase = () =>
-  useApiMutation(api.openCase, { invalidates: STAFF_READS, onSuccess: ({ id }) => router.push(caseHref(id)) });
+  useApiMutation(api.openCase, {
+    invalidates: STAFF_READS,
+    onSuccess: ({ id }) => router.push(caseHref(id)),
+  });
 
 export function StaffListings({ listings }: { listings: StaffListing[] }) {
   const openCase = useOpenCase();

@@ -43,7 +43,9 @@ export async function takeNext({ inPlace = false, skipping }: { inPlace?: boolea
     const next = await callApi(api.leaseNextCase, { body: { lane, skip, swap: true } });
     if (!next) {
       useShift.setState({ skipped: [] });
-      notify(skip.length > 0 ? 'Only cases that you skipped are left' : 'No more cases for you', { tone: 'info' });
+      notify(skip.length > 0 ? 'Only cases that you skipped are left' : 'No more cases for you', {
+        tone: 'info',
+      });
       if (inPlace) showQueue();
     } else if (inPlace) router.setParams({ id: next.id });
     else router.push(caseHref(next.id));

@@ -35,7 +35,11 @@ export function KeyButton({
   const wide = useWide();
   return (
     <View className={`justify-center ${className}`}>
-      <Button {...button} {...{ 'aria-keyshortcuts': shortcut }} style={HAS_KEYS && wide && { paddingRight: 40 }} />
+      <Button
+        {...button}
+        {...{ 'aria-keyshortcuts': shortcut }}
+        style={HAS_KEYS && wide && { paddingRight: 40 }}
+      />
       <KeyCap name={shortcut} className="absolute right-2.5" />
     </View>
   );

@@ -13,7 +13,10 @@ const GROUPS: Record<string, [key: string, step: string][]> = {
     ['/', 'Look up a listing or user'],
   ],
   'In a case': [
-    ...OUTCOMES.map((outcome): [string, string] => [OUTCOME_WORDS[outcome].key, OUTCOME_WORDS[outcome].label]),
+    ...OUTCOMES.map((outcome): [string, string] => [
+      OUTCOME_WORDS[outcome].key,
+      OUTCOME_WORDS[outcome].label,
+    ]),
     ['b', 'Show or blur the photos'],
     ['p', 'Open the permit'],
     ['t', 'Decide the seller’s batch together'],

@@ -12,7 +12,13 @@ function AppealSheet({ decision, onClose }: { decision: OwnDecision; onClose: ()
   const { control, submit, formState } = useSchemaForm(api.appealDecision.body, { text: '' });
   const send = submit((body) => appeal.mutateAsync({ params: { id: decision.id }, body }));
   return (
-    <Sheet open title="Appeal this decision" onClose={onClose} dirty={formState.isDirty} footer={<Button label="Send appeal" busy={formState.isSubmitting} onPress={send} />}>
+    <Sheet
+      open
+      title="Appeal this decision"
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Send appeal" busy={formState.isSubmitting} onPress={send} />}
+    >
       <Text strong>{decision.headline}</Text>
       <Text variant="callout" tone="second">
         You can appeal once. Another moderator looks at it, where there is one.

@@ -16,11 +16,17 @@ export function DecisionCard({ decision }: { decision: OwnDecision }) {
         {reversedAt && <Tag tone="success" label="Reversed" />}
         <Heading>{headline}</Heading>
         <Fact icon="calendar-outline">{showDay(createdAt)}</Fact>
-        {suspendedUntil && !reversedAt && <Fact icon="time-outline">Until {format(suspendedUntil, 'MMM d, yyyy, h:mm a')}</Fact>}
+        {suspendedUntil && !reversedAt && (
+          <Fact icon="time-outline">Until {format(suspendedUntil, 'MMM d, yyyy, h:mm a')}</Fact>
+        )}
       </View>
       <Text selectable>{reason}</Text>
       {outcome === 'reject' && !reversedAt && !suspended && (
-        <Button variant="tinted" label={listingId ? 'Open the listing' : 'Open My Market'} onPress={() => router.push(listingId ? `/listings/${listingId}` : '/market')} />
+        <Button
+          variant="tinted"
+          label={listingId ? 'Open the listing' : 'Open My Market'}
+          onPress={() => router.push(listingId ? `/listings/${listingId}` : '/market')}
+        />
       )}
       <Appeal decision={decision} />
     </Card>

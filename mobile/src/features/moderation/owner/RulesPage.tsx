@@ -4,16 +4,26 @@ import { View } from 'react-native';
 import { useApiQuery } from '@/api';
 import { Callout, Card, Heading, Icon, QueryView, Screen, Skeleton, Text, type IconName } from '@/ui';
 
-const REGULATED = MARKET_CATEGORIES.filter(({ regulated }) => regulated).map(({ name }) => name.toLowerCase());
+const REGULATED = MARKET_CATEGORIES.filter(({ regulated }) => regulated).map(({ name }) =>
+  name.toLowerCase(),
+);
 
 const RULES: [IconName, title: string, text: string][] = [
-  ['leaf-outline', 'Offer what you grew or made', 'Homegrown, home-baked and handmade goods, and garden space. Describe them truthfully, with your own photos.'],
+  [
+    'leaf-outline',
+    'Offer what you grew or made',
+    'Homegrown, home-baked and handmade goods, and garden space. Describe them truthfully, with your own photos.',
+  ],
   [
     'restaurant-outline',
     'Keep food safe',
     'Follow your state’s food laws, and list ingredients and allergens. Make no health claims. The app is not a party to any sale, and a review is not an inspection.',
   ],
-  ['ban-outline', 'Some things are never allowed', 'Raw milk, alcohol, cannabis, and anything else that you may not lawfully sell or give away.'],
+  [
+    'ban-outline',
+    'Some things are never allowed',
+    'Raw milk, alcohol, cannabis, and anything else that you may not lawfully sell or give away.',
+  ],
   [
     'people-outline',
     'Be a good neighbor',
@@ -76,7 +86,8 @@ export function RulesPage() {
           <QueryView query={operator} skeleton={<Skeleton className="h-5 w-2/3" />}>
             {({ contact }) => (
               <Text selectable variant="callout" tone={contact ? 'main' : 'second'}>
-                {contact ?? 'They have not given contact details. A report or an appeal reaches their moderators.'}
+                {contact ??
+                  'They have not given contact details. A report or an appeal reaches their moderators.'}
               </Text>
             )}
           </QueryView>

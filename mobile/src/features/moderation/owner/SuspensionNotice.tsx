@@ -11,12 +11,23 @@ const CHECK_MS = 60_000;
 export function SuspensionNotice() {
   const account = useApiQuery(api.getMe, {}, { refetchInterval: CHECK_MS });
   const decisions = useOwnDecisions();
-  const suspensions = decisions.items.filter(({ outcome, reversedAt }) => outcome === 'suspend' && !reversedAt);
+  const suspensions = decisions.items.filter(
+    ({ outcome, reversedAt }) => outcome === 'suspend' && !reversedAt,
+  );
 
   return (
-    <Screen title="Account suspended" back={false} onRefresh={() => Promise.all([account.refetch(), decisions.refetch()])}>
-      <Callout tone="warning" message="While this lasts, neighbors can’t see your Market or listings, and you can’t post, order or send messages." />
-      <QueryView query={decisions}>{() => suspensions.map((decision) => <DecisionCard key={decision.id} decision={decision} />)}</QueryView>
+    <Screen
+      title="Account suspended"
+      back={false}
+      onRefresh={() => Promise.all([account.refetch(), decisions.refetch()])}
+    >
+      <Callout
+        tone="warning"
+        message="While this lasts, neighbors can’t see your Market or listings, and you can’t post, order or send messages."
+      />
+      <QueryView query={decisions}>
+        {() => suspensions.map((decision) => <DecisionCard key={decision.id} decision={decision} />)}
+      </QueryView>
       <RowGroup>
         <Row icon="people-outline" label="Community rules and contact" href="/rules" />
         <Row icon="scale-outline" label="Warnings and appeals" href="/standing" />

@@ -28,7 +28,9 @@ export function CaseLine({ row, now, columns }: Props) {
   return (
     <Card flush role="link" onPress={() => router.push(caseHref(row.id))} className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <View className={`h-10 w-10 items-center justify-center rounded-md ${urgent ? 'bg-danger-tint' : 'bg-recessed'}`}>
+        <View
+          className={`h-10 w-10 items-center justify-center rounded-md ${urgent ? 'bg-danger-tint' : 'bg-recessed'}`}
+        >
           <Icon name={TARGET_WORDS[row.targetType].icon} size={20} tone={urgent ? 'danger' : 'second'} />
         </View>
         <View className="flex-1">

@@ -24,7 +24,14 @@ export function QueuePage() {
 
   const open = countIn('all');
   const next = (
-    <KeyButton label="Next case" icon="play" shortcut="n" busy={advancing} disabled={!open} onPress={() => takeNext()} />
+    <KeyButton
+      label="Next case"
+      icon="play"
+      shortcut="n"
+      busy={advancing}
+      disabled={!open}
+      onPress={() => takeNext()}
+    />
   );
   const tools = (
     <>
@@ -39,7 +46,9 @@ export function QueuePage() {
       back={false}
       scroll={false}
       title={wide && filter !== 'all' ? `Queue: ${FILTER_WORDS[filter].label}` : 'Queue'}
-      subtitle={open && oldestOpenedAt ? `${open} open · oldest wait ${showWait(oldestOpenedAt, now)}` : undefined}
+      subtitle={
+        open && oldestOpenedAt ? `${open} open · oldest wait ${showWait(oldestOpenedAt, now)}` : undefined
+      }
       actions={wide ? <View className="pr-2">{next}</View> : tools}
       footer={!wide && next}
     >

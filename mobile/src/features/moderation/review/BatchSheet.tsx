@@ -13,7 +13,10 @@ import { CasePhotos } from './CasePhotos';
 import { Fields } from './EvidenceView';
 import { ReasonPicker } from './ReasonPicker';
 
-const CHOICES = (['approve', 'reject'] as const).map((value) => ({ value, label: OUTCOME_WORDS[value].label }));
+const CHOICES = (['approve', 'reject'] as const).map((value) => ({
+  value,
+  label: OUTCOME_WORDS[value].label,
+}));
 
 interface Props {
   file: CaseFile;

@@ -23,13 +23,26 @@ export function LeaseLine({ file, renew, renewing }: { file: CaseFile } & Return
   if (status === 'closed') return null;
   if (recusal) return <Callout tone="neutral" icon="people" message={recusal} />;
   if (!mayTake)
-    return <Callout tone="neutral" icon="lock-closed" message={`${colleague} holds this case for ${countOf(minutes, 'more minute')}.`} />;
+    return (
+      <Callout
+        tone="neutral"
+        icon="lock-closed"
+        message={`${colleague} holds this case for ${countOf(minutes, 'more minute')}.`}
+      />
+    );
   return (
     <View className="flex-row items-center justify-between gap-2">
       <Fact icon={minutes > 0 ? 'lock-closed-outline' : 'lock-open-outline'}>
         {minutes > 0 ? `Yours for ${countOf(minutes, 'more minute')}` : 'Nobody holds this case'}
       </Fact>
-      <KeyButton small variant="plain" shortcut="l" label={minutes > 0 ? 'Renew' : 'Take it'} disabled={renewing} onPress={renew} />
+      <KeyButton
+        small
+        variant="plain"
+        shortcut="l"
+        label={minutes > 0 ? 'Renew' : 'Take it'}
+        disabled={renewing}
+        onPress={renew}
+      />
     </View>
   );
 }
@@ -40,11 +53,16 @@ export function Grounds({ file: { screening, decisions } }: { file: CaseFile }) 
   return (
     <>
       {appealed && (
-        <Panel title={`Appeal against: ${appealed.summary}`} note={`${appealed.moderatorName} · ${showDay(appealed.createdAt)} · ${appealed.reason}`}>
+        <Panel
+          title={`Appeal against: ${appealed.summary}`}
+          note={`${appealed.moderatorName} · ${showDay(appealed.createdAt)} · ${appealed.reason}`}
+        >
           <Quote>{appealed.appealText ?? ''}</Quote>
         </Panel>
       )}
-      {screening && <Callout icon="shield-checkmark" title="Why screening held it" message={screening.flag} />}
+      {screening && (
+        <Callout icon="shield-checkmark" title="Why screening held it" message={screening.flag} />
+      )}
     </>
   );
 }

@@ -10,7 +10,17 @@ const BLUR_RADIUS = 24;
 
 type Case = Pick<CaseFile, 'id' | 'sealedPhotos'>;
 
-export function PhotoSheet({ file, photo, title, onClose }: { file: Case; photo: string; title: string; onClose: () => void }) {
+export function PhotoSheet({
+  file,
+  photo,
+  title,
+  onClose,
+}: {
+  file: Case;
+  photo: string;
+  title: string;
+  onClose: () => void;
+}) {
   const sealed = file.sealedPhotos.includes(photo);
   const height = useWindowDimensions().height * 0.6;
   const seal = useApiMutation(api.sealPhoto, {
@@ -56,7 +66,14 @@ export function PhotoSheet({ file, photo, title, onClose }: { file: Case; photo:
           <Text selectable variant="note" tone="second">{`File key: ${photo}`}</Text>
         </>
       ) : (
-        <Photo photo={photo} label={title} size="detail" fit="contain" className="rounded-lg" style={{ height }} />
+        <Photo
+          photo={photo}
+          label={title}
+          size="detail"
+          fit="contain"
+          className="rounded-lg"
+          style={{ height }}
+        />
       )}
     </Sheet>
   );
@@ -86,7 +103,14 @@ export function CasePhotos({ file, photos, onReveal }: Props) {
             onPress={veiled ? onReveal : () => setOpened(photo)}
             className={`items-center justify-center overflow-hidden rounded-md bg-fill ${size}`}
           >
-            {!sealed && <Photo photo={photo} fit="contain" blur={veiled ? BLUR_RADIUS : 0} className="absolute inset-0" />}
+            {!sealed && (
+              <Photo
+                photo={photo}
+                fit="contain"
+                blur={veiled ? BLUR_RADIUS : 0}
+                className="absolute inset-0"
+              />
+            )}
             {(sealed || veiled) && (
               <View className="h-10 w-10 items-center justify-center rounded-full bg-scrim">
                 <Icon name={sealed ? 'lock-closed' : 'eye-outline'} size={20} tone="white" />
@@ -96,7 +120,12 @@ export function CasePhotos({ file, photos, onReveal }: Props) {
         );
       })}
       {opened && (
-        <PhotoSheet file={file} photo={opened} title={`Photo ${photos.indexOf(opened) + 1}`} onClose={() => setOpened(null)} />
+        <PhotoSheet
+          file={file}
+          photo={opened}
+          title={`Photo ${photos.indexOf(opened) + 1}`}
+          onClose={() => setOpened(null)}
+        />
       )}
     </View>
   );

@@ -40,7 +40,8 @@ export function CaseReview({ file }: { file: CaseFile }) {
     const { summary, stillOpen } = await decide(verdict);
     close();
     // A desktop's sidebar shows it, without covering the next case.
-    if (!wide || stillOpen) notify(summary, { detail: stillOpen ? 'This case has more to decide.' : undefined });
+    if (!wide || stillOpen)
+      notify(summary, { detail: stillOpen ? 'This case has more to decide.' : undefined });
     await (stillOpen ? invalidate(...STAFF_READS) : takeNext({ inPlace: true }));
   }
 
@@ -48,7 +49,9 @@ export function CaseReview({ file }: { file: CaseFile }) {
     if (busy) return;
     if (needsReason(outcome)) return setSheet(outcome);
     const reason = stock?.find((known) => known.outcome === outcome)?.text;
-    decideAndGoOn({ outcome, reason }).catch((error) => asProblem(error).status === 409 || notifyProblem(error));
+    decideAndGoOn({ outcome, reason }).catch(
+      (error) => asProblem(error).status === 409 || notifyProblem(error),
+    );
   }
 
   const outcomes = mayDecide ? file.outcomes : [];
@@ -88,7 +91,13 @@ export function CaseReview({ file }: { file: CaseFile }) {
   );
   const newsNote = news && (
     <Callout tone="danger" message={news}>
-      <Button small variant="secondary" label="I’ve looked again" className="mt-1 self-start" onPress={acknowledge} />
+      <Button
+        small
+        variant="secondary"
+        label="I’ve looked again"
+        className="mt-1 self-start"
+        onPress={acknowledge}
+      />
     </Callout>
   );
   const matter = (
@@ -122,7 +131,15 @@ export function CaseReview({ file }: { file: CaseFile }) {
       title={file.title}
       subtitle={`${subjectOf(file)}${file.status === 'open' ? ` · waiting ${showWait(file.openedAt, now)}` : ''}`}
       scroll={!wide}
-      actions={<KeyButton small variant="plain" shortcut="n" label={mayDecide ? 'Skip' : 'Next case'} onPress={skip} />}
+      actions={
+        <KeyButton
+          small
+          variant="plain"
+          shortcut="n"
+          label={mayDecide ? 'Skip' : 'Next case'}
+          onPress={skip}
+        />
+      }
       footer={
         !wide &&
         (newsNote || outcomeButtons) && (
@@ -135,7 +152,11 @@ export function CaseReview({ file }: { file: CaseFile }) {
     >
       {wide ? (
         <View className="flex-1 flex-row">
-          <ScrollView {...SCROLLS_BY_KEYS} className="flex-1" contentContainerClassName="gap-4 px-4 pb-6 pt-1">
+          <ScrollView
+            {...SCROLLS_BY_KEYS}
+            className="flex-1"
+            contentContainerClassName="gap-4 px-4 pb-6 pt-1"
+          >
             <CaseTags row={file} />
             {matter}
           </ScrollView>

@@ -27,9 +27,17 @@ export function DecisionList({ decisions, caseId }: { decisions: StaffDecision[]
                 {reason ? <Text variant="note">{reason}</Text> : null}
                 {reversedAt && <Tag label="Reversed" />}
               </View>
-              {here && reversible && <Button small variant="secondary" label="Reverse" onPress={() => setReversing(decision)} />}
+              {here && reversible && (
+                <Button small variant="secondary" label="Reverse" onPress={() => setReversing(decision)} />
+              )}
               {!here && (
-                <Button small role="link" variant="plain" label="Case" onPress={() => router.push(caseHref(decision.caseId))} />
+                <Button
+                  small
+                  role="link"
+                  variant="plain"
+                  label="Case"
+                  onPress={() => router.push(caseHref(decision.caseId))}
+                />
               )}
             </View>
           </Fragment>

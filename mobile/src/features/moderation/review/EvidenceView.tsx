@@ -24,7 +24,15 @@ function Field({ label, changed, children }: { label: string; changed: boolean; 
   );
 }
 
-export function Fields({ content, changed = [], omit }: { content: Evidence; changed?: string[]; omit?: string }) {
+export function Fields({
+  content,
+  changed = [],
+  omit,
+}: {
+  content: Evidence;
+  changed?: string[];
+  omit?: string;
+}) {
   return Object.entries(fieldsOf(content)).map(([label, value], at) =>
     label !== omit && (value || changed.includes(label)) ? (
       <Field key={label} label={label} changed={changed.includes(label)}>
@@ -74,7 +82,10 @@ export function EvidenceView({ file }: { file: CaseFile }) {
           label="Evidence"
           value={frozen.id}
           onChange={setChosenId}
-          options={file.evidence.map((one) => ({ value: one.id, label: `${frozenAs(one)}, ${showMoment(one.frozenAt)}` }))}
+          options={file.evidence.map((one) => ({
+            value: one.id,
+            label: `${frozenAs(one)}, ${showMoment(one.frozenAt)}`,
+          }))}
         />
       )}
       <View className={`gap-4 ${wide ? 'flex-row' : ''}`}>
@@ -89,7 +100,11 @@ export function EvidenceView({ file }: { file: CaseFile }) {
           {content.kind === 'thread' && <Transcript key={frozen.id} {...content} />}
           {content.kind === 'user' &&
             content.requests.map(({ about, message, sentAt }) => (
-              <Field key={sentAt + about} label={`Request for ${about} · ${showMoment(sentAt)}`} changed={false}>
+              <Field
+                key={sentAt + about}
+                label={`Request for ${about} · ${showMoment(sentAt)}`}
+                changed={false}
+              >
                 <Quote>{message || 'No message'}</Quote>
               </Field>
             ))}

@@ -11,7 +11,8 @@ import { Panel, Quote } from './Panel';
 export function NotesPanel({ file: { id, notes } }: { file: CaseFile }) {
   const field = useRef<TextInput>(null);
   const text = useShift(({ noteDrafts }) => noteDrafts[id] ?? '');
-  const setText = (draft: string) => useShift.setState(({ noteDrafts }) => ({ noteDrafts: { ...noteDrafts, [id]: draft } }));
+  const setText = (draft: string) =>
+    useShift.setState(({ noteDrafts }) => ({ noteDrafts: { ...noteDrafts, [id]: draft } }));
   const add = useApiMutation(api.addCaseNote, {
     invalidates: [api.getCase, api.listCaseLog],
     onSuccess: () => setText(''),
@@ -36,7 +37,15 @@ export function NotesPanel({ file: { id, notes } }: { file: CaseFile }) {
         enterKeyHint="send"
         onChangeText={setText}
         onSubmitEditing={save}
-        trailing={<IconButton icon="arrow-up-circle" tone="action" label="Save note" disabled={!text.trim() || add.isPending} onPress={save} />}
+        trailing={
+          <IconButton
+            icon="arrow-up-circle"
+            tone="action"
+            label="Save note"
+            disabled={!text.trim() || add.isPending}
+            onPress={save}
+          />
+        }
       />
     </Panel>
   );
@@ -59,7 +68,15 @@ function LogEntries({ id }: { id: string }) {
               </Text>
             </View>
           ))}
-          {log.hasNextPage && <Button small variant="plain" label="Show earlier" busy={log.isFetchingNextPage} onPress={log.fetchNextPage} />}
+          {log.hasNextPage && (
+            <Button
+              small
+              variant="plain"
+              label="Show earlier"
+              busy={log.isFetchingNextPage}
+              onPress={log.fetchNextPage}
+            />
+          )}
         </>
       )}
     </QueryView>
@@ -71,7 +88,15 @@ export function LogPanel({ id }: { id: string }) {
   return (
     <Panel
       title="Log"
-      action={<Button small variant="plain" label={shown ? 'Hide log' : 'Show log'} className="-my-2 -mr-2" onPress={() => setShown(!shown)} />}
+      action={
+        <Button
+          small
+          variant="plain"
+          label={shown ? 'Hide log' : 'Show log'}
+          className="-my-2 -mr-2"
+          onPress={() => setShown(!shown)}
+        />
+      }
     >
       {shown && <LogEntries id={id} />}
     </Panel>

@@ -18,7 +18,9 @@ const savePdf = async ({ fileKey, contentType }: Permit) =>
 export function PermitsPanel({ file }: { file: CaseFile }) {
   const [opened, setOpened] = useState<string | null>(null);
   const open = (permit: Permit) =>
-    permit.contentType === 'application/pdf' ? savePdf(permit).catch(notifyProblem) : setOpened(permit.fileKey);
+    permit.contentType === 'application/pdf'
+      ? savePdf(permit).catch(notifyProblem)
+      : setOpened(permit.fileKey);
   const [first] = file.permits;
   useKeys({ p: first && (() => open(first)) });
 
@@ -44,7 +46,9 @@ export function PermitsPanel({ file }: { file: CaseFile }) {
               <Text variant="callout">{categoryOf(categoryId).name}</Text>
               <Tag
                 tone={expired ? 'danger' : expiresOn ? 'success' : 'neutral'}
-                label={expiresOn ? `${expired ? 'Expired' : 'Expires'} ${showDay(expiresOn)}` : 'No expiry given'}
+                label={
+                  expiresOn ? `${expired ? 'Expired' : 'Expires'} ${showDay(expiresOn)}` : 'No expiry given'
+                }
               />
             </View>
             {permit === first ? <KeyButton shortcut="p" {...button} /> : <Button {...button} />}

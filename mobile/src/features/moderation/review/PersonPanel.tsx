@@ -11,7 +11,12 @@ const LATEST_SHOWN = 3;
 
 export function SuspensionTag({ suspension }: Pick<StaffPerson, 'suspension'>) {
   if (!suspension) return null;
-  return <Tag tone="danger" label={suspension.until ? `Suspended until ${showDay(suspension.until)}` : 'Suspended for good'} />;
+  return (
+    <Tag
+      tone="danger"
+      label={suspension.until ? `Suspended until ${showDay(suspension.until)}` : 'Suspended for good'}
+    />
+  );
 }
 
 export function PersonFacts({ person }: { person: PersonWithHistory }) {
@@ -34,7 +39,14 @@ export function PersonPanel({ person, caseId }: { person: PersonWithHistory; cas
     <Panel
       title={person.displayName}
       action={
-        <Button small role="link" variant="plain" label="Full history" className="-my-2 -mr-2" onPress={() => router.push(personHref(person.id))} />
+        <Button
+          small
+          role="link"
+          variant="plain"
+          label="Full history"
+          className="-my-2 -mr-2"
+          onPress={() => router.push(personHref(person.id))}
+        />
       }
     >
       <PersonFacts person={person} />
@@ -50,9 +62,24 @@ export function LinksPanel({ links }: Pick<CaseFile, 'links'>) {
     <Panel title="Linked accounts" note="A reporter says that these are the same person.">
       {links.map(({ person, cases }) => (
         <View key={person.id} className="-ml-3 items-start">
-          <Button small role="link" variant="plain" icon="person-outline" label={person.displayName} onPress={() => router.push(personHref(person.id))} />
+          <Button
+            small
+            role="link"
+            variant="plain"
+            icon="person-outline"
+            label={person.displayName}
+            onPress={() => router.push(personHref(person.id))}
+          />
           {cases.map(({ id, title, status }) => (
-            <Button key={id} small role="link" variant="plain" icon="folder-outline" label={`${title} (${status})`} onPress={() => router.push(caseHref(id))} />
+            <Button
+              key={id}
+              small
+              role="link"
+              variant="plain"
+              icon="folder-outline"
+              label={`${title} (${status})`}
+              onPress={() => router.push(caseHref(id))}
+            />
           ))}
           {cases.length === 0 && (
             <Text variant="note" tone="second" className="pl-3">

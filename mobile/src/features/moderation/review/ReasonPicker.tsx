@@ -39,7 +39,13 @@ export function ReasonPicker({ outcome, hint, value, error, onChange }: Props) {
 
   return (
     <>
-      <View ref={group} tabIndex={-1} role="radiogroup" aria-label="Stock reasons" className="gap-1.5 web:outline-none">
+      <View
+        ref={group}
+        tabIndex={-1}
+        role="radiogroup"
+        aria-label="Stock reasons"
+        className="gap-1.5 web:outline-none"
+      >
         {stock.map(({ id, text }, at) => {
           const chosen = text === value;
           return (

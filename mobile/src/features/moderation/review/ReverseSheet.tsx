@@ -7,9 +7,18 @@ import { caseHref, useShift } from '../console/shift';
 import { takeFocus, useKeys } from '../keys/use-keys';
 import { STAFF_READS } from '../reads';
 
-export function ReverseSheet({ decision, onClose }: { decision: { id: string; summary: string }; onClose: () => void }) {
+export function ReverseSheet({
+  decision,
+  onClose,
+}: {
+  decision: { id: string; summary: string };
+  onClose: () => void;
+}) {
   const inCase = usePathname().startsWith('/staff/cases/');
-  const reverse = useApiMutation(api.reverseDecision, { invalidates: STAFF_READS, success: 'Decision reversed' });
+  const reverse = useApiMutation(api.reverseDecision, {
+    invalidates: STAFF_READS,
+    success: 'Decision reversed',
+  });
   const { control, submit, formState } = useSchemaForm(api.reverseDecision.body, {
     reason: 'This was decided by mistake.',
   });
@@ -36,7 +45,13 @@ export function ReverseSheet({ decision, onClose }: { decision: { id: string; su
           What it took is put back, and its case returns to the queue.
         </Text>
       </View>
-      <TextField control={control} name="reason" label="Reason" hint="The owner reads this, if they were told of the decision." multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="The owner reads this, if they were told of the decision."
+        multiline
+      />
       <FormProblem control={control} />
     </Sheet>
   );

@@ -16,7 +16,12 @@ export function Transcript({ messages, owner }: Pick<EvidenceOf<'thread'>, 'mess
   return (
     <View className="gap-2">
       {hidden > 0 && (
-        <Button small variant="plain" label={`Show ${countOf(hidden, 'earlier message')}`} onPress={() => setWhole(true)} />
+        <Button
+          small
+          variant="plain"
+          label={`Show ${countOf(hidden, 'earlier message')}`}
+          onPress={() => setWhole(true)}
+        />
       )}
       {messages.slice(hidden).map(({ seq, sender, text, sentAt }) => {
         const reported = sender?.id === owner.id;

@@ -39,7 +39,12 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
     [
       ['alsoWarn', 'w', 'Also warn the owner', outcome === 'remove' || outcome === 'reject'],
       ['alsoRemove', 'x', 'Also remove it', outcome === 'suspend' && file.outcomes.includes('remove')],
-      ['warnBuyers', 'b', 'Warn everyone who got it that it may be unsafe', removes && file.targetType === 'listing'],
+      [
+        'warnBuyers',
+        'b',
+        'Warn everyone who got it that it may be unsafe',
+        removes && file.targetType === 'listing',
+      ],
     ] as const
   ).filter(([, , , offered]) => offered);
   const nextTerm = TERMS[(TERMS.findIndex(({ value }) => value === values.suspendDays) + 1) % TERMS.length];
@@ -56,7 +61,11 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
   const { label } = OUTCOME_WORDS[outcome];
   const penalty = PENALTIES.includes(outcome);
   const person = file.people.find(({ id }) => id === values.userId)?.displayName;
-  const subject = !penalty ? 'the decision' : outcome === 'warn' || outcome === 'suspend' ? person : `“${file.title}”`;
+  const subject = !penalty
+    ? 'the decision'
+    : outcome === 'warn' || outcome === 'suspend'
+      ? person
+      : `“${file.title}”`;
 
   return (
     <Sheet
@@ -68,14 +77,24 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
         <>
           <FormProblem control={control} />
           <View className="justify-center">
-            <Button label={label} variant={penalty ? 'danger' : 'primary'} busy={formState.isSubmitting} onPress={save} />
+            <Button
+              label={label}
+              variant={penalty ? 'danger' : 'primary'}
+              busy={formState.isSubmitting}
+              onPress={save}
+            />
             <KeyCap name="Enter" className="absolute right-3" />
           </View>
         </>
       }
     >
       {penalty && file.people.length > 1 && (
-        <ChipsField control={control} name="userId" label="Who" options={file.people.map(({ id, displayName }) => ({ value: id, label: displayName }))} />
+        <ChipsField
+          control={control}
+          name="userId"
+          label="Who"
+          options={file.people.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        />
       )}
       <ReasonPicker
         outcome={outcome}
@@ -86,13 +105,24 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
       />
       {outcome === 'suspend' && (
         <View className="flex-row items-center gap-3">
-          <ChipsField control={control} name="suspendDays" label="For how long" options={TERMS} className="flex-1" />
+          <ChipsField
+            control={control}
+            name="suspendDays"
+            label="For how long"
+            options={TERMS}
+            className="flex-1"
+          />
           <KeyCap name="f" />
         </View>
       )}
       {options.map(([name, key, words]) => (
         <View key={name} className="-mt-3 flex-row items-center gap-3">
-          <Checkbox label={words} value={Boolean(values[name])} onChange={(on) => setValue(name, on)} className="flex-1" />
+          <Checkbox
+            label={words}
+            value={Boolean(values[name])}
+            onChange={(on) => setValue(name, on)}
+            className="flex-1"
+          />
           <KeyCap name={key} />
         </View>
       ))}

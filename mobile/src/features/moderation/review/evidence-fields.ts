@@ -38,5 +38,8 @@ export function fieldsOf(content: Evidence): Record<string, string | null> {
 export function changedBetween(before: Evidence, after: Evidence) {
   const was = fieldsOf(before);
   const reworded = Object.entries(fieldsOf(after)).filter(([label, value]) => value !== was[label]);
-  return [...(before.photos.join() === after.photos.join() ? [] : ['Photos']), ...reworded.map(([label]) => label)];
+  return [
+    ...(before.photos.join() === after.photos.join() ? [] : ['Photos']),
+    ...reworded.map(([label]) => label),
+  ];
 }
