@@ -1,10 +1,11 @@
 import { api } from '@market/contract';
+import { reportOn } from './dealings';
 
 export const byId = ({ id }) => ({ params: { id } });
 export const EGGS = { title: 'Brown eggs', categoryId: 'eggs', unit: 'dozen' };
 
 export const report = (reporter, targetType, target, reason = 'scam', more = {}) =>
-  reporter.call(api.createReport, { body: { targetType, targetId: target.id, reason, ...more } });
+  reportOn(reporter, targetType, target.id, { reason, ...more });
 
 /** Every case in one of the queue's views. */
 export async function wholeQueue(moderator, filter = 'all') {
@@ -32,6 +33,3 @@ export const verdict = ({ id, version }, outcome, more = {}) => ({
 
 export const decideOn = async (moderator, target, outcome, more = {}) =>
   moderator.call(api.decideCase, verdict(await caseOn(moderator, target), outcome, more));
-
-export const reverse = (moderator, { decisionId }) =>
-  moderator.call(api.reverseDecision, { params: { id: decisionId }, body: { reason: 'A mistake' } });

@@ -102,4 +102,6 @@ export const callApi = <E extends Endpoint>(
 
 /** The bytes of a download. */
 export const fetchFile = async (endpoint: Endpoint, params: CallParts['params']) =>
-  new Uint8Array((await send(endpoint, { params }, { responseType: 'arraybuffer' })) as unknown as ArrayBuffer);
+  new Uint8Array(
+    (await send(endpoint, { params }, { responseType: 'arraybuffer' })) as unknown as ArrayBuffer,
+  );

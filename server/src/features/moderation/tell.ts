@@ -1,10 +1,11 @@
 import { PENALTIES } from '@market/contract';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { emitToUsers } from '../../platform/realtime/rooms';
 import type { Work } from '../../platform/work';
 import { approvedClaimants } from '../claims';
 import { sendNotice } from '../updates';
-import type { CaseRow } from './case-log';
-import type { DecisionRow } from './tables';
+import { titleOf, type CaseRow } from './case-log';
+import { evidence, type DecisionRow } from './tables';
 import { headlineOf } from './wording';
 
 export async function tellOwner(work: Work, userId: string, title: string, body: string, link = '/standing') {
@@ -32,16 +33,28 @@ export async function tellReporters(work: Work, reported: { reporterId: string }
 export const FOOD_WARNING = 'food_warning';
 export const foodWarningLink = (caseId: string) => `/rules?warning=${caseId}`;
 
+/** The title when it was first reported, since a seller may have renamed it. */
+async function titleBuyersKnow({ db }: Work, row: CaseRow) {
+  const [first] = await db
+    .select({ content: evidence.content })
+    .from(evidence)
+    .where(and(eq(evidence.caseId, row.id), isNotNull(evidence.reportId)))
+    .orderBy(evidence.version)
+    .limit(1);
+  return first ? titleOf(first.content) : row.title;
+}
+
 /** These notices are about nobody, so that a block or the seller's suspension cannot hide them. */
 export async function tellBuyers(work: Work, row: CaseRow, { withdrawn }: { withdrawn: boolean }) {
+  const title = await titleBuyersKnow(work, row);
   const words = withdrawn
     ? {
         title: 'A food safety warning was withdrawn',
-        body: `A moderator has withdrawn the warning about “${row.title}”.`,
+        body: `A moderator has withdrawn the warning about “${title}”.`,
       }
     : {
         title: 'Food that you got may be unsafe',
-        body: `A moderator removed “${row.title}” because it may be unsafe. Don’t eat it. If you feel ill, call a doctor.`,
+        body: `A moderator removed “${title}” because it may be unsafe. Don’t eat it. If you feel ill, call a doctor.`,
       };
   for (const userId of new Set(await approvedClaimants(work, row.targetId)))
     await sendNotice(work, { userId, kind: FOOD_WARNING, ...words, link: foodWarningLink(row.id) });

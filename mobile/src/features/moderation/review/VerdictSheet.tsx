@@ -78,7 +78,7 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
           <FormProblem control={control} />
           <View className="justify-center">
             <Button
-              label={label}
+              label={`${label} and continue`}
               variant={penalty ? 'danger' : 'primary'}
               busy={formState.isSubmitting}
               onPress={save}
