@@ -338,7 +338,7 @@ describe('Drops', () => {
     const { seller, buyer } = await sellerAndFollower('drops');
     const { id } = await schedule(seller, await seller.post(), 0, 2);
     expect(await kindsOf(buyer)).toEqual(['drop_open']);
-    for (const _ of [1, 2]) await seller.call(api.cancelDrop, { params: { id } });
+    await Promise.all([1, 2].map(() => seller.call(api.cancelDrop, { params: { id } })));
     expect(await kindsOf(buyer)).toEqual(['drop_cancelled']);
     await seller.call(api.repeatDrop, { params: { id } });
     expect(await kindsOf(buyer)).toEqual(['drop_announced', 'drop_cancelled']);

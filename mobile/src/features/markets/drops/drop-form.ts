@@ -9,9 +9,9 @@ export const DropForm = z.object({
   closes: z.string(),
   listingIds: DropFields.shape.listingIds,
 });
-export type DropForm = z.infer<typeof DropForm>;
+type DropValues = z.infer<typeof DropForm>;
 
-export function dropFormOf(drop: Drop | undefined, today: string): DropForm {
+export function dropFormOf(drop: Drop | undefined, today: string): DropValues {
   if (!drop)
     return {
       title: '',
@@ -28,7 +28,7 @@ export function dropFormOf(drop: Drop | undefined, today: string): DropForm {
 
 /** It ends the next time that the clocks show the closing time, which may be the day after. */
 export function dropWindowOf(
-  form: Pick<DropForm, 'startsNow' | 'day' | 'opens' | 'closes'>,
+  form: Pick<DropValues, 'startsNow' | 'day' | 'opens' | 'closes'>,
   timeZone: string,
   now: Date,
 ) {
