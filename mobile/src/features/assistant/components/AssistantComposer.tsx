@@ -8,7 +8,7 @@ export function AssistantComposer({ leading }: { leading?: ReactNode }) {
   const { send } = useAssistantChat();
   return (
     <Composer
-      placeholder="Ask about your Market"
+      placeholder="Ask AI…"
       maxLength={CHAT_LIMITS.characters}
       leading={leading}
       value={text}
