@@ -10,6 +10,7 @@ const ChatText = typedText('Your message', CHAT_LIMITS.characters);
 export const ChatRequest = z
   .object({
     text: ChatText.optional(),
+    /** With pictures, the reply is their drafts, and the text is only a caption. */
     photoKeys: z.array(MediaKey).max(DRAFT_LIMITS.batch, 'Send 20 pictures at most').optional(),
     /** The last reply's `pending`, so that a short answer such as "$4" completes it. */
     pending: z
@@ -35,6 +36,8 @@ export type ProposedAction = z.infer<typeof ProposedAction>;
 export const ChatReply = z.object({
   text: z.string(),
   drafts: z.array(AIDraft),
+  /** Price lists whose writing could not be read. */
+  unreadablePhotoKeys: z.array(MediaKey).optional(),
   /** Changes nothing until it is confirmed. */
   action: ProposedAction.optional(),
   /** The request that this reply asks about. Send it back with the answer. */

@@ -39,6 +39,7 @@ function priceIn(wording: string, figure: string, price: number): Reading | unde
   const [before = '', after = ''] = wording.split(figure);
   const isPercent = after.startsWith(' %');
   const isStep =
+    /^up (?:the |my )?X $/.test(before) ||
     isPercent ||
     /\b(?:by|up|down|add) $/.test(before) ||
     /^ (?:off|more|less|cheaper|higher|lower)\b/.test(after);

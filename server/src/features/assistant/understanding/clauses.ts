@@ -18,7 +18,7 @@ const COURTESY = new RegExp(
   anyOf(
     'if (?:you (?:can|could|would|do not mind)|possible)',
     'when you (?:can|get a \\w+)',
-    'why do not (?:you|we)|do not forget to|do me a favor and|go ahead and',
+    'why do not (?:you|we)|do not forget to|do me a favor and|go ahead and|i think you should',
     'please|kindly|for me|hey|hi|hello|yo|ok|oh|well|hmm|ugh|lol|just|thanks|thank you|actually',
     // What a price or a listing was, or how long it stays so, changes nothing about the request.
     '(?:from|instead of|rather than|not) \\$?[\\d.]*\\d(?= to|$| [,.!])',
@@ -63,14 +63,15 @@ const NEGATION = anyOf(
 );
 const NOT_NOW = anyOf(
   `(?:need|want|have|like) to (?!(?:${VERBS}|stay|be)\\b)\\w+|(?:need|want) (?:some )?more(?! time)`,
+  '^(?!X |it |the X |my X |everything )\\w+ (?:has|sells|charges)',
   // The subject is something else, as in "the bugs on the X are gone".
-  '(?<!price |stock |listing |post )(?:on|in|from|around) (?:the|my) X (?:are|is)',
+  '(?<!price |stock |count |listing |post )(?:on|in|from|around) (?:the|my) X (?:are|is)',
   'almost|nearly|hardly|barely|few|by mistake|by accident|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',
   'will(?! you)|going to|gon|planning|plan to|tomorrow|tonight|later|next \\w+|after|in \\d+ \\w+',
-  '(?:on|by|this|starting|come) (?:\\w+day|weekend)',
+  '(?:on|by|this|starting|come) (?:(?!today)\\w+day|weekend)',
   'might|maybe|probably|perhaps|may be|could be|think|thinking|thought|considering|hope|hoping|wish|tempted|bet',
   'last (?:year|season|time|month|week)|usually|always|often|used to|were|was',
-  'said|says|asked|asking|told|heard|wants|offered|his|her|their|store|neighbors',
+  'said|says|asked|asking|told|heard|wants|offered|his|her|their|store|neighbors?(?! (?:took|bought|grabbed|got|claimed))|order of',
   '(?:i|we|you) (?:have )?(?:already )?(?:marked|renewed|extended|changed|raised|lowered|dropped|updated)',
 );
 /** These take back or put off a request from anywhere in the message. */

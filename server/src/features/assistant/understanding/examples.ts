@@ -11,7 +11,10 @@ export const EXAMPLES = {
     the last bag of X just went | X are no longer available | every single one of the X has been picked up
     tell people the X are finished | that is the end of the X | the X got snapped up | X sold | zero X remaining
     the X went fast , all claimed | i am all out of X for now | people bought up all the X | there is no X left at all
-    X supply is used up | i gave away the rest of the X | not a single X left | take the X off sale , they are all taken`),
+    X supply is used up | i gave away the rest of the X | not a single X left | take the X off sale , they are all taken
+    a customer cleared out my X | the whole batch of X is sold | X are history , all bought | the X are wiped out
+    show the X as gone | the final X went to a neighbor | my X bin is empty | we blew through all the X | X inventory is 0
+    the X sold down to nothing | every X has found a home | close out the X , they all sold | i have nothing left of the X`),
   restock: lines(`
     restock my X | X are back in stock | i have more X | restock the X with 5 | add 5 more X
     just picked 5 more pounds of X | got a fresh batch of X | put the X back on sale | X are available again
@@ -19,7 +22,10 @@ export const EXAMPLES = {
     can you put the X back in stock | top up the X by 5 | set the X quantity to 5 | i harvested another 5 bunches of X
     new batch of X is ready to go | replenish the X | bring back the X | we have X again | update the X stock to 5
     found 5 extra jars of X in the pantry | a new supply of X came in | refill the X
-    i have 5 X ready now | the hens gave me 5 more dozen X | X are in stock | load up 5 more X | the X are for sale again`),
+    i have 5 X ready now | the hens gave me 5 more dozen X | X are in stock | load up 5 more X | the X are for sale again
+    5 fresh loaves of X are ready to sell | increase the X stock by 5 | bump the X count up to 5 | X add 5 pound
+    i canned 5 more jars of X | pulled 5 more pound of X from the garden | plenty of X again | i now have 5 X
+    just brought in another round of X | switch the X back to available | X are flowing again , 5 jars on hand`),
   renew: lines(`
     renew my X | renew the X listing | please extend the X listing | keep the X up for another month
     give the X another 30 days | can you renew the X | the X listing needs more time | refresh my X post
@@ -27,14 +33,17 @@ export const EXAMPLES = {
     renew everything that is expiring | renew all my listings | extend the ones about to expire
     my X listing expired , put it up again | repost the X ad | reset the clock on the X | reactivate the X listing
     run the X ad for another month | keep the X going | stop the X from expiring | X post needs renewing
-    i want the X to stay up longer | keep the X on the site | add 30 days to the X post | make the X listing last longer`),
+    i want the X to stay up longer | keep the X on the site | add 30 days to the X post | make the X listing last longer
+    my X ad lapsed , can you fix it | i need the X listing renewed | tack another month onto the X | revive the X listing
+    X listing timed out , bring it back | give the X post a fresh 30 days | buy the X some more time | restart the X ad`),
   set_price: lines(`
     change the X price to $5 | set the X to $5 | make the X $5 a pound | X are $5 now | drop the X to $5
     raise the price of X to $5 | lower my X price | can you change the price on my X | X should be $5 each
     i want to charge $5 for the X | sell the X for $5 | knock $5 off the X | take 5 % off the X | X $5
     bump the X up by $5 | put the X at $5 a dozen | new price for X is $5 | update X from $5 to $5 | reprice the X at 5
     make the X cheaper | cut the X price in half | mark down the X to $5 | let us do $5 on the X | go $5 per jar on X
-    X are going up to $5 | i am asking $5 for the X from now on | $5 a pound for the X | X now cost $5 | let the X go for $5`),
+    X are going up to $5 | i am asking $5 for the X from now on | $5 a pound for the X | X now cost $5 | let the X go for $5
+    X down to $5 | X to $5 | up the X by $5 | X need to be $5 | i want $5 for the X | $5 off the X | X are $5 from today`),
   worth_selling: lines(`
     what is worth selling | what should i sell | what sells well around here | what are people looking for nearby
     what do my neighbors want | what is in demand right now | any wanted posts near me | is anyone looking for X
@@ -75,7 +84,8 @@ export const EXAMPLES = {
     am i in the red | what were my costs last year | what is my bottom line | how much cash have i pulled in
     sales recap | what did i clear after expenses | how much have i spent on seed and soil | what is my take so far
     how did i do in march | was last week any good | what do my books look like | how many sales did i have
-    am i ahead or behind this month | income versus spending | did i lose money in april | how much did the X bring in`),
+    am i ahead or behind this month | income versus spending | did i lose money in april | how much did the X bring in
+    how are things selling for me | how has my market been doing | what is my profit | how good was my month`),
   planting: lines(`
     what should i plant | what can i plant now | when should i plant X | what should i grow this month
     when is my last frost | is it too late to sow X | what seeds should i start indoors | open the garden planner
@@ -93,7 +103,8 @@ export const EXAMPLES = {
     what is the status of my X | check my inventory | is the X approved yet | how many listings do i have
     do i still have X in stock | what am i currently charging for X | is anything out of stock | should i mark the X sold out
     do i need to restock anything | have i run out of X | what happens if i mark the X sold out | can people see my X
-    what is live in my market | what is in my shop | how much X is left | what have i got for sale | is the X showing as sold`),
+    what is live in my market | what is in my shop | how much X is left | what have i got for sale | is the X showing as sold
+    list my stuff | show everything i have posted`),
   leave: lines(`
     do not mark the X sold out | the X are not sold out | do not renew the X | leave the X alone | never mind
     no need to restock the X | do not change the price | keep the X price as it is | i still have plenty of X
@@ -120,7 +131,8 @@ export const EXAMPLES = {
     someone offered $5 for the X | rename the X | how do i get paid | the X look beautiful this year | i sold 5 X
     the X are ripe | the X is done baking | the X are huge | i love X | i ate the X for dinner | the deer got into the X
     the X have gone bad | i picked X today | a customer loved the X | X | the X are in the fridge | i am making X | i watered the X
-    hide the X | move the X to another category | i bought more X | the X are done`),
+    hide the X | move the X to another category | i bought more X | the X are done
+    my order of X never came | what is 5 plus 5 | i got $5 for the X | the X sold for $5`),
 };
 
 export type Intent = keyof typeof EXAMPLES;

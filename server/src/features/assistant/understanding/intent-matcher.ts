@@ -13,7 +13,9 @@ const STEP = 0.5;
 /** How much meaning counts beside the words themselves. */
 const MEANING_WEIGHT = 1.5;
 
-const withoutFigures = (masked: string) => masked.replace(/[\d.,]*\d/g, '5');
+/** Every price reads "$5", and every other figure but zero "5". */
+const withoutFigures = (masked: string) =>
+  masked.replace(/\$?\d*\.\d+/g, '$$5').replace(/[\d,]*[1-9][\d,]*\b/g, '5');
 
 /** Words, their openings (which stand in for stems) and pairs, as a unit vector. */
 function wordFeatures(sentence: string): Features {

@@ -21,7 +21,7 @@ export const hear = (text: string, goods: Goods, titleWords: ReadonlySet<string>
   maskGoods(plainMessage(text, new Set([...titleWords, ...goods.words])), goods, titleWords);
 
 /** With no plain cue, the matcher must be this sure of a change. */
-const SURE_OF_CHANGE = 0.7;
+const SURE_OF_CHANGE = { request: 0.5, statement: 0.7 };
 const SURE_OF_TOPIC = 0.25;
 /** Above this, the matcher overrules a cue in a mere statement. */
 const SURE_OTHERWISE = 0.75;
@@ -32,7 +32,9 @@ const SUPPORT: Record<ChangeKind, RegExp> = {
     'out|gone|last|all|every|entire|whole|none|nothing|0|sold|taken|claimed|spoken|finished|end|empty|up|rest',
   ),
   restock: anyOf('more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|have \\d+'),
-  renew: anyOf('longer|more|another|again|bump|refresh|keep|stay|reset|expir\\w+|days|month|clock|back'),
+  renew: anyOf(
+    'longer|more|another|again|bump|refresh|keep|stay|reset|expir\\w+|lapsed|days|month|clock|back',
+  ),
   set_price: /^(?!.*\b(?:made|paid|sold|spent|earned|bought|costs? me|owes?)\b)/,
 };
 
@@ -105,11 +107,11 @@ export async function understand({ masked, mentions }: Heard, matchIntent: Match
 
   const intent = likeliest(odds);
   if (!isChangeKind(intent)) return whole(odds[intent] >= SURE_OF_TOPIC ? intent : 'other');
-  const doubt = clauses
-    .map((clause) => moodOf(clause, clauses))
-    .find((mood) => mood === 'question' || mood === 'hedged');
+  const moods = clauses.map((clause) => moodOf(clause, clauses));
+  const doubt = moods.find((mood) => mood === 'question' || mood === 'hedged');
   if (doubt) return whole(withoutChange(intent, doubt, odds));
   const aboutOneThing = clauses.filter((clause) => clause.mentions.length).length <= 1;
-  if (odds[intent] < SURE_OF_CHANGE || !aboutOneThing || !SUPPORT[intent].test(masked)) return whole('other');
+  const isSure = odds[intent] >= SURE_OF_CHANGE[moods.includes('request') ? 'request' : 'statement'];
+  if (!isSure || !aboutOneThing || !SUPPORT[intent].test(masked)) return whole('other');
   return { intent, wording: clauses.map((clause) => clause.text).join(' '), mentions };
 }

@@ -78,6 +78,13 @@ function respell(word: string, goodsWords: ReadonlySet<string>): string {
   return best.word;
 }
 
+/** "Dave's honey" is someone else's, where "honey's gone" only shortens "is". */
+const withOwnersAsTheir = (text: string, goodsWords: ReadonlySet<string>) =>
+  text.replace(/\b([a-z]+)['’]s\b/gi, (whole, name: string) => {
+    const word = name.length > 5 ? respell(name.toLowerCase(), goodsWords) : name.toLowerCase();
+    return isSpoken(word) || goodsWords.has(stem(word)) ? whole : 'their';
+  });
+
 const expand = (word: string) => SHORTHAND.get(word) ?? NICKNAMES.get(word) ?? word;
 
 /** "three fifty" and "75 cents" become "$3.50" and "$0.75". */
@@ -98,7 +105,7 @@ function writeAmounts(text: string): string {
 /** A message as plain, correctly spelled words, amounts and punctuation, one space apart. */
 export const plainMessage = (text: string, goodsWords: ReadonlySet<string>) =>
   writeAmounts(
-    tokensOf(text)
+    tokensOf(withOwnersAsTheir(text, goodsWords))
       .map((word) => expand(respell(word, goodsWords)))
       .join(' '),
   );
