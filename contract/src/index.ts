@@ -6,6 +6,7 @@ export * from './fields';
 export * from './rules/distance';
 export * from './rules/drafting';
 export * from './rules/money';
+export * from './rules/order-total';
 export * from './rules/pickup';
 export * from './rules/text';
 export * from './rules/wall-clock';

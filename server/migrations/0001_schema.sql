@@ -464,6 +464,40 @@ CREATE TABLE "switches" (
 	"name" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "order_goods" (
+	"order_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"units" integer NOT NULL,
+	"taken" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "order_goods_order_id_listing_id_pk" PRIMARY KEY("order_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"market_id" uuid,
+	"market_name" text NOT NULL,
+	"seller_id" uuid,
+	"buyer_id" uuid,
+	"lines" jsonb NOT NULL,
+	"mode" text NOT NULL,
+	"spot_id" uuid,
+	"spot_label" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"pickup_window_start" timestamp (3) with time zone,
+	"pickup_window_end" timestamp (3) with time zone,
+	"drop_id" uuid,
+	"delivery_address" text,
+	"delivery_zip" text,
+	"delivery_distance_mi" integer,
+	"delivery_fee_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"cancel_cause" text,
+	"held" boolean NOT NULL,
+	"thread_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vanished_listings" (
 	"listing_id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -586,6 +620,10 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_decision_id_decisions_id_fk" FOREI
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threat_alerts" ADD CONSTRAINT "threat_alerts_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_goods" ADD CONSTRAINT "order_goods_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_market_id_markets_id_fk" FOREIGN KEY ("market_id") REFERENCES "public"."markets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vanished_listings" ADD CONSTRAINT "vanished_listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -671,6 +709,12 @@ CREATE INDEX "reports_reporter_id_created_at_id_index" ON "reports" USING btree 
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "reports_decision_id_index" ON "reports" USING btree ("decision_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_id_date_created_at_id_index" ON "ledger_entries" USING btree ("owner_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "order_goods_listing_id_index" ON "order_goods" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "orders_market_id_index" ON "orders" USING btree ("market_id");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_created_at_id_index" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_created_at_id_index" ON "orders" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("seller_id","created_at","id") WHERE status in ('requested', 'accepted');--> statement-breakpoint
+CREATE INDEX "orders_lapsing" ON "orders" USING btree ("pickup_window_end") WHERE status = 'requested';--> statement-breakpoint
 CREATE INDEX "vanished_listings_owner_id_index" ON "vanished_listings" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "vanished_listings_kept_until_index" ON "vanished_listings" USING btree ("kept_until");--> statement-breakpoint
 CREATE INDEX "vanished_listings_photos" ON "vanished_listings" USING gin ("photos") WITH (fastupdate=off);--> statement-breakpoint
