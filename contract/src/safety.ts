@@ -59,7 +59,8 @@ export const safetyApi = {
       /** With `blocked_user_back`: which person you blocked. With none, your latest blocks are linked. */
       earlierUserId: Id.nullish(),
     }),
-    reply: FiledReport,
+    // The id lets that person's deletion find this reply, which names them, among those stored for replay.
+    reply: FiledReport.extend({ accusedId: Id.nullable() }),
   }),
   listOwnReports: endpoint({
     method: 'GET',

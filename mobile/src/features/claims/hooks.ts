@@ -12,7 +12,7 @@ const refreshing = { invalidates: CLAIM_READS, onError: () => void invalidate(..
 async function offerToClose({ listingId, listingTitle }: ClaimRequest) {
   const close = await askToConfirm({
     title: 'Approved. Close the listing?',
-    message: `If there is no more of “${listingTitle}”, closing it marks it sold out and tells anyone else who is waiting.`,
+    message: `Closing “${listingTitle}” takes it out of Browse and tells anyone else who is waiting. You can reopen it from My Market.`,
     confirmLabel: 'Close listing',
     cancelLabel: 'Keep it listed',
   });
