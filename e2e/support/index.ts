@@ -65,10 +65,10 @@ export async function signIn(page, { email }) {
 }
 
 /** Fails on any serious or critical finding of axe. */
-export async function expectAccessible(page) {
+export async function expectAccessible(page, check = expect) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual(
+  check(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual(
     [],
   );
 }
