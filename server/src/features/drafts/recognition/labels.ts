@@ -1,6 +1,5 @@
-import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import { cleanText } from '@market/contract';
 import { dataFile } from '../../../../packaged-files';
 import type { CatalogueItem } from '../catalogue';
 
@@ -9,25 +8,20 @@ export type Label = { prompts: string[] } & (
   { kind: 'goods'; item: CatalogueItem } | { kind: 'other' | 'writing' }
 );
 
-const NotGoods = z.array(z.object({ name: z.string().min(1), kind: z.enum(['other', 'writing']) }));
-
 const promptsFor = (name: string, looks: string[] = []) =>
   [name, `this is a photo of ${name}.`, ...looks.map((look) => `a photo of ${look}.`)].map((prompt) =>
     prompt.toLowerCase(),
   );
 
-export function labelsFor(
-  items: CatalogueItem[],
-  notGoodsFile = dataFile('recognition', 'not-goods.csv'),
-): Label[] {
-  const rows = parse(readFileSync(notGoodsFile), {
-    columns: true,
-    bom: true,
-    trim: true,
-    skip_empty_lines: true,
-  });
-  return [
-    ...items.map((item) => ({ kind: 'goods' as const, item, prompts: promptsFor(item.title, item.looks) })),
-    ...NotGoods.parse(rows).map(({ name, kind }) => ({ kind, prompts: promptsFor(name) })),
-  ];
-}
+/** One name a line. */
+const namesIn = (file: string) =>
+  readFileSync(dataFile('recognition', file), 'utf8')
+    .split(/[\r\n]/)
+    .map((line) => cleanText(line).replace(/\s+/g, ' '))
+    .filter(Boolean);
+
+export const labelsFor = (items: CatalogueItem[]): Label[] => [
+  ...items.map((item) => ({ kind: 'goods' as const, item, prompts: promptsFor(item.title, item.looks) })),
+  ...namesIn('not-goods.txt').map((name) => ({ kind: 'other' as const, prompts: promptsFor(name) })),
+  ...namesIn('writing.txt').map((name) => ({ kind: 'writing' as const, prompts: promptsFor(name) })),
+];
