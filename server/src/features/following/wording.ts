@@ -36,7 +36,7 @@ export function wordsFor(news: News, now: Date) {
     id,
     kind,
     title: `${dropHeadline(kind, dropStatus(drop, now))} at ${marketName}`,
-    body: `${drop.title}: ${showPickupWindow({ start: drop.startsAt, end: drop.endsAt, timeZone: drop.timeZone })}`,
+    body: `${drop.title}\n${showPickupWindow({ start: drop.startsAt, end: drop.endsAt, timeZone: drop.timeZone })}`,
     link: `/drops/${drop.id}`,
   };
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListingCover } from '@/features/listings';
-import { Card, Fact, Tag, Text, Touchable } from '@/ui';
+import { Callout, Card, Fact, Tag, Text, Touchable } from '@/ui';
 import { GoodsStrip } from '../components/GoodsStrip';
 import { useMinute } from '../use-minute';
 
@@ -27,13 +27,13 @@ export function useDropTimes({ status: given, startsAt, endsAt, timeZone }: Drop
 }
 
 function useDropLink(drop: Drop) {
-  const { tag, hours } = useDropTimes(drop);
+  const { ahead, tag, hours } = useDropTimes(drop);
   const link = {
     role: 'link' as const,
     'aria-label': [drop.title, tag.label, hours, drop.marketName].join(', '),
     onPress: () => router.push(`/drops/${drop.id}`),
   };
-  return { tag, hours, link };
+  return { ahead, tag, hours, link };
 }
 
 /** Short, and with its Market's name, for a list of several Markets. */
@@ -43,27 +43,25 @@ export function DropRow({ drop }: { drop: Drop }) {
   return (
     <Card flush {...link} className="flex-row items-center gap-3 py-3 pl-4 pr-3">
       <View className="flex-1 gap-0.5">
-        <View className="mb-0.5 flex-row items-center gap-2">
-          <Tag {...tag} />
-          <Text variant="note" tone="second" numberOfLines={1} className="flex-1">
-            {drop.marketName}
-          </Text>
-        </View>
-        <Text strong numberOfLines={2}>
+        <Tag {...tag} />
+        <Text strong numberOfLines={2} className="mt-0.5">
           {drop.title}
         </Text>
         <Text variant="note" tone="second">
           {hours}
         </Text>
+        <Text variant="caption" tone="faint" numberOfLines={1}>
+          {drop.marketName}
+        </Text>
       </View>
-      {pictured && <ListingCover listing={pictured} className="h-[72px] w-[72px] rounded-lg" />}
+      {pictured && <ListingCover listing={pictured} className="h-20 w-20 rounded-lg" />}
     </Card>
   );
 }
 
 /** Its children are buttons, drawn under the card and outside its target. */
 export function DropCard({ drop, children }: { drop: Drop; children?: ReactNode }) {
-  const { tag, hours, link } = useDropLink(drop);
+  const { ahead, tag, hours, link } = useDropLink(drop);
   return (
     <Card flush>
       <Touchable {...link} shrink={0.985} className="gap-2 p-4">
@@ -73,6 +71,9 @@ export function DropCard({ drop, children }: { drop: Drop; children?: ReactNode 
           <Fact icon="time-outline">{hours}</Fact>
         </View>
         <GoodsStrip listings={drop.listings} />
+        {ahead && drop.listings.every(({ status }) => status !== 'active') && (
+          <Callout tone="warning" message="Neighbors won't see it until one of its listings is on offer." />
+        )}
       </Touchable>
       {children ? (
         <View className="flex-row flex-wrap gap-2 border-t border-line p-2">{children}</View>

@@ -105,7 +105,7 @@ function Selling() {
   return (
     <Section title="Selling">
       <AttentionRow shelf="expiring" label="Expiring soon" />
-      <AttentionRow shelf="review" label="In review or turned down" />
+      <AttentionRow shelf="review" label="In review or rejected" />
       <RowGroup>
         <Row icon="pricetags-outline" label="Listings" href="/my-market/listings" />
         <Row

@@ -51,6 +51,7 @@ function StoryForm({ market }: { market: OwnMarket }) {
         <TextField control={control} name="name" label="Market name" placeholder={ownersName} />
         <TextField
           multiline
+          numberOfLines={8}
           control={control}
           name="story"
           label="Your story"
