@@ -1,4 +1,4 @@
-import { api, type Listing } from '@market/contract';
+import { api, nextPickupWindows, type Listing } from '@market/contract';
 import { addDays, addHours, startOfHour } from 'date-fns';
 import { callerOf, type Caller } from '../api-caller';
 import { drawGoods } from './pictures';
@@ -99,6 +99,23 @@ export async function settleSampleTown(address: string, password: string, modera
     params: { id: String(threadId) },
     body: { text: 'It is yours. Come by on Saturday.' },
   });
+
+  const [, opening] = nextPickupWindows({ hours: HOURS, timeZone: 'America/Chicago' }, hour, 2);
+  const pickup = {
+    mode: 'pickup',
+    pickupWindowStart: opening?.start.toISOString(),
+    pickupWindowEnd: opening?.end.toISOString(),
+  } as const;
+  const delivery = { mode: 'delivery', delivery: { address: '1 Sample Street', zip: '53703' } } as const;
+  const order = (handover: typeof pickup | typeof delivery, ...titles: string[]) => {
+    const lines = garden.idsOf(...titles).map((listingId) => ({ listingId, qty: 2 }));
+    return buyer.call(api.createOrder, { body: { marketId: garden.marketId, lines, ...handover } });
+  };
+  const collected = await order(pickup, 'Carrots');
+  await garden.call(api.acceptOrder, byId(collected));
+  await garden.call(api.completeOrder, byId(collected));
+  await garden.call(api.acceptOrder, byId(await order(delivery, 'Kale')));
+  await order(pickup, 'Heirloom tomatoes', 'Carrots');
 
   const date = hour.toISOString().slice(0, 10);
   await garden.call(api.addLedgerEntry, {

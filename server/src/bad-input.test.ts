@@ -24,6 +24,7 @@ const TABLES = {
   basket: 'baskets',
   drop: 'drops',
   draft: 'drafts',
+  order: 'orders',
   listing: 'listings',
   claim: 'claims',
   thread: 'threads',

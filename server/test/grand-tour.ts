@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { api } from '@market/contract';
 import { MADISON, PASSWORD } from './client';
 import { ask, block, decideOn, itemsOf, reportOn, reverse, startChat, unblock } from './dealings';
+import { asDelivery, offerDelivery, placeOrder } from './orders';
 
 const byId = ({ id }) => ({ params: { id } });
 const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -160,6 +161,19 @@ async function dealing({ me, friend, word }) {
   await reportOn(friend, 'thread', chat.threadId);
 }
 
+async function ordering({ me, friend, word }) {
+  const mine = await me.post({ title: `Squash ${word}`, quantity: 9 });
+  await readAll(me, byId(await placeOrder(friend, mine)), api.getOrder, api.acceptOrder, api.completeOrder);
+  await me.call(api.declineOrder, byId(await placeOrder(friend, mine)));
+  await me.call(api.acceptOrder, byId(await placeOrder(friend, mine)));
+
+  await offerDelivery(friend);
+  const theirs = await friend.post({ quantity: 9 });
+  await me.call(api.cancelOrder, byId(await placeOrder(me, theirs)));
+  await friend.call(api.acceptOrder, byId(await placeOrder(me, theirs, asDelivery(MADISON, word))));
+  await readAll(me, {}, api.listOrders, api.listIncomingOrders);
+}
+
 async function growing({ me, friend, word, picture }) {
   await startChat(me, friend, { ...PLOT, title: `Bed ${word}`, plotTerms: word });
   await startChat(friend, me, { ...PLOT, plotTerms: 'Water it' });
@@ -235,5 +249,6 @@ async function keepingHouse({ me }) {
 /** `me` uses every feature, with `word` in all that they write and `picture` as each photo, and `friend`, `rival` and `moderator` play the other parts. */
 export async function takeGrandTour(cast) {
   await cast.friend.call(api.followMarket, { params: { id: cast.me.marketId } });
-  for (const leg of [selling, drafting, buying, dealing, growing, disputing, keepingHouse]) await leg(cast);
+  for (const leg of [selling, drafting, buying, dealing, ordering, growing, disputing, keepingHouse])
+    await leg(cast);
 }
