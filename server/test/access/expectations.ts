@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MADISON, PASSWORD } from '../client';
+import { orderBody } from '../orders';
 import { rules } from './rules';
 import { PUBLIC } from './world';
 
@@ -134,6 +135,21 @@ export function expectations(world) {
     declineClaim: [[owners, on('claim')]],
     withdrawClaim: [[partners, on('claim')]],
 
+    createOrder: [[approach, { body: orderBody(world.listing) }]],
+    listOrders: [[trading]],
+    listIncomingOrders: [[trading]],
+    getOrder: [
+      [owners, on('order')],
+      [sharedPast, on('earlierOrder')],
+    ],
+    acceptOrder: [
+      [owners, on('order')],
+      [rule(404, 403, 403, 403), on('earlierOrder')],
+    ],
+    declineOrder: [[owners, on('order')]],
+    completeOrder: [[owners, on('order')]],
+    cancelOrder: [[partners, on('order')]],
+
     listThreads: [[trading]],
     countUnreadMessages: [[trading]],
     getThread: [
@@ -197,6 +213,8 @@ export function expectations(world) {
       [trading, report('user', world.owner)],
       [owners, report('thread', world.thread)],
       [owners, report('claim', world.claim)],
+      [owners, report('order', world.order)],
+      [sharedPast, report('order', world.earlierOrder)],
       [sharedPast, report('thread', world.earlierThread)],
       [sharedPast, report('claim', world.earlierClaim)],
     ],

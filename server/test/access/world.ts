@@ -2,6 +2,7 @@ import { api } from '@market/contract';
 import { addHours } from 'date-fns';
 import { plainPhoto } from '../client';
 import { ask, block, decideOn, itemsOf, reportOn, startChat } from '../dealings';
+import { asDelivery, offerDelivery, placeOrder } from '../orders';
 import { approvePlotGrower } from '../plots';
 
 /** In all that the owner shows the public, so that it can be looked for in a reply. */
@@ -53,8 +54,10 @@ async function dealWith(owner, partner, listing) {
     params: log,
     body: { stage: 'planted', note: PRIVATE },
   });
+  await offerDelivery(owner);
+  const order = await placeOrder(partner, listing, asDelivery(undefined, `${PRIVATE} Street`));
   const update = (await itemsOf(partner, api.listUpdates)).find(({ kind }) => kind === 'new_listings');
-  return { thread: chat.params, claim: await ask(partner, listing, PRIVATE), log, growEntry, update };
+  return { thread: chat.params, claim: await ask(partner, listing, PRIVATE), order, log, growEntry, update };
 }
 
 async function meetStaff(owner, partner, moderator) {
@@ -100,6 +103,7 @@ export async function buildWorld(town) {
   const spot = await owner.spot();
   await owner.call(api.updateSpot, { params: spot, body: { directions: `${PRIVATE} Lane` } });
   await owner.call(api.sendDirections, earlier);
+  const earlierOrder = await placeOrder(blocked, earlier.listing);
   await block(owner, blocked);
   await decideOn(moderator, 'user', suspended.id, 'suspend');
   await owner.call(api.updateMe, { body: { displayName: `Olive ${PUBLIC}` } });
@@ -112,6 +116,7 @@ export async function buildWorld(town) {
     market: { id: owner.marketId },
     spot,
     earlierThread: earlier.params,
+    earlierOrder,
     earlierClaim: earlier.claim,
     file: await plainPhoto(),
     ...goods,

@@ -1,5 +1,7 @@
 import {
   SAFETY_LIMITS,
+  showDollars,
+  showOrderLines,
   type Evidence,
   type EvidenceOf,
   type Neighbor,
@@ -13,6 +15,7 @@ import { claimSeenBy, latestClaimsFrom } from '../claims';
 import { listingColumns, listings } from '../listings';
 import { threadSeenBy } from '../messages';
 import { listingEvidence, marketEvidence, threadAsItStands } from '../moderation';
+import { orderSeenBy } from '../orders';
 import { hasBlocked } from './blocks';
 import { lastPublicForm, wasPublic } from './vanished-listings';
 
@@ -24,6 +27,9 @@ type Gather = (
   id: string,
 ) => Promise<{ targetId: string; evidence: Evidence }>;
 type Request = EvidenceOf<'user'>['requests'][number];
+
+const accountDeleted = () =>
+  conflict('account_deleted', 'This account was deleted, along with all that it sent.');
 
 /** Her own block is no bar, since she could lift it and look. Theirs is, and leaves her the thread, the request and the person. */
 async function unlessHidden(work: Work, reporter: Neighbor, evidence: Evidence | undefined, thing: string) {
@@ -46,7 +52,7 @@ const market: Gather = async (work, reporter, id) => ({
 
 const thread: Gather = async (work, reporter, id) => {
   const { other } = await threadSeenBy(work, reporter.id, id);
-  if (!other.id) throw conflict('account_deleted', 'This account was deleted, along with its messages.');
+  if (!other.id) throw accountDeleted();
   // Under the name that she knows, and not one taken since a block.
   const owner = { ...other, id: other.id };
   const evidence = await threadAsItStands(work, id, owner.id);
@@ -89,7 +95,17 @@ const claim: Gather = async (work, reporter, id) => {
     : person(work, reporter, request.ownerId);
 };
 
-const order: Gather = () => Promise.reject(notFound('order'));
+const order: Gather = async (work, reporter, id) => {
+  const { role, buyerId, sellerId, lines, totalCents, createdAt } = await orderSeenBy(work, reporter.id, id);
+  const otherId = role === 'seller' ? buyerId : sellerId;
+  if (!otherId) throw accountDeleted();
+  const by = role === 'seller' ? 'the reported account' : 'the reporter';
+  return person(work, reporter, otherId, {
+    about: showOrderLines(lines),
+    message: `(An order for ${showDollars(totalCents)}, placed by ${by})`,
+    sentAt: createdAt.toISOString(),
+  });
+};
 
 export const gatherEvidence: Record<ReportableType, Gather> = {
   listing,

@@ -11,6 +11,7 @@ import {
   startChat,
   unblock,
 } from '../../../test/dealings';
+import { asDelivery, offerDelivery, placeOrder } from '../../../test/orders';
 import { useTestApp } from '../../../test/test-app';
 import { postMessage } from '../messages';
 
@@ -274,6 +275,18 @@ describe('a report', () => {
     await block(sam, pest);
     await sam.call(api.createReport, { body });
     expect(JSON.stringify(await caseOn(await town.moderator(), returned.id))).toContain(pest.id);
+  });
+
+  test('on an order is filed on its sender, without their address, even after they block first', async () => {
+    const [seller, pest] = await pair();
+    await offerDelivery(seller);
+    const order = await placeOrder(pest, await seller.post(), asDelivery());
+    await block(pest, seller);
+    const report = await reportOn(seller, 'order', order.id);
+    expect(report).toMatchObject({ targetType: 'user', targetId: pest.id });
+    const copy = await copyOf(seller, report);
+    expect(copy).toMatch(/1 × Tomatoes.*An order for \$7/s);
+    expect(copy).not.toContain('Elm St');
   });
 
   test('keeps people’s words as text in its copy', async () => {
