@@ -1,16 +1,17 @@
+import { LONG_SCREENSHOT } from '@market/contract';
+
 export interface PhotoSize {
   width: number;
   height: number;
 }
 
 const PHOTO_EDGE = 2048;
-const SCREENSHOT = { tallerThan: 1.9, width: 1440, height: 12_000 };
 
 /** The size to upload at. A tall picture is taken for a screenshot, and keeps the width that its text needs. */
 export function uploadSize({ width, height }: PhotoSize): PhotoSize {
   const scale =
-    height / width > SCREENSHOT.tallerThan
-      ? Math.min(1, SCREENSHOT.width / width, SCREENSHOT.height / height)
+    height / width > LONG_SCREENSHOT.tallerThan
+      ? Math.min(1, LONG_SCREENSHOT.width / width, LONG_SCREENSHOT.height / height)
       : Math.min(1, PHOTO_EDGE / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
