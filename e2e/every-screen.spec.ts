@@ -39,6 +39,7 @@ test.beforeAll(async ({ server }) => {
     baskets: await firstId(garden, api.listMarketBaskets, { params: { id: garden.marketId } }),
     spots: await firstId(garden, api.listSpots),
     messages: await firstId(garden, api.listThreads),
+    orders: await firstId(garden, api.listIncomingOrders),
     'grow-logs': await firstId(garden, api.listGrowLogs),
     updates: (await itemsOf(buyer, api.listUpdates)).find(({ kind }) => kind === 'drop_open').id,
     cases: await firstId(moderator, api.listCases),

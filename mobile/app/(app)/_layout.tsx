@@ -5,6 +5,7 @@ import { ClaimWatcher } from '@/features/claims';
 import { BatchRunner } from '@/features/drafts';
 import { ListingWatcher } from '@/features/listings';
 import { MessageAlerts } from '@/features/messages';
+import { OrderWatcher } from '@/features/orders';
 import { OutboxRunner } from '@/features/outbox';
 import { SafetySheets, VisibilityWatcher } from '@/features/safety';
 import { UpdateAlerts } from '@/features/updates';
@@ -18,6 +19,7 @@ function NeighborWatchers() {
       <UpdateAlerts />
       <MessageAlerts />
       <ClaimWatcher />
+      <OrderWatcher />
       <OutboxRunner />
       <BatchRunner />
       <VisibilityWatcher />

@@ -8,7 +8,11 @@ const MOST_SHOWN = 3;
 
 function useTray(tray: OrderTray) {
   const { data, items, hasNextPage } = useApiPages(api.listIncomingOrders, { query: { tray } });
-  return { items, loaded: Boolean(data), count: items.length && `${items.length}${hasNextPage ? '+' : ''} ${tray}` };
+  return {
+    items,
+    loaded: Boolean(data),
+    count: items.length && `${items.length}${hasNextPage ? '+' : ''} ${tray}`,
+  };
 }
 
 /** The newest open orders, waiting ones first, and the way to the rest. */

@@ -23,7 +23,15 @@ export const unitPrice = ({ priceCents, unit }: Pick<OrderLine, 'priceCents' | '
   showDollars(priceCents) + (unit ? ` / ${unit}` : '');
 
 /** The lines and the fee. Put the total after it. */
-export function Receipt({ lines, mode, feeCents }: { lines: OrderLine[]; mode: OrderMode; feeCents: number }) {
+export function Receipt({
+  lines,
+  mode,
+  feeCents,
+}: {
+  lines: OrderLine[];
+  mode: OrderMode;
+  feeCents: number;
+}) {
   const { itemsCents, deliveryFeeCents } = orderTotals(lines, mode, feeCents);
   return (
     <View className="gap-2">

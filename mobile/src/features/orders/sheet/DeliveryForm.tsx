@@ -16,11 +16,16 @@ export function DeliveryForm({ form, market }: { form: ReturnType<typeof useDeli
   return (
     <>
       <Text variant="note" tone="second">
-        Within {market.deliveryRadiusMi} mi, measured to your pin. {market.owner.displayName} sees only your ZIP
-        and a rough distance until accepting. Your address then goes into your private chat, as a message from
-        you.
+        Within {market.deliveryRadiusMi} mi, measured to your pin. {market.owner.displayName} sees only your
+        ZIP and a rough distance until accepting. Your address then goes into your private chat, as a message
+        from you.
       </Text>
-      <TextField control={control} name="delivery.address" label="Delivery address" autoComplete="street-address" />
+      <TextField
+        control={control}
+        name="delivery.address"
+        label="Delivery address"
+        autoComplete="street-address"
+      />
       <TextField
         control={control}
         name="delivery.zip"

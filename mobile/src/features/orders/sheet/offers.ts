@@ -34,7 +34,14 @@ export const listingOffer = (listing: Listing): Offer => ({
   listingIds: [listing.id],
 });
 
-export const basketOffer = ({ id, title, priceCents, pickupSpotId, listings, listingIds }: Basket): Offer => ({
+export const basketOffer = ({
+  id,
+  title,
+  priceCents,
+  pickupSpotId,
+  listings,
+  listingIds,
+}: Basket): Offer => ({
   id,
   basketId: id,
   title,

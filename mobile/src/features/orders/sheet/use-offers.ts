@@ -28,11 +28,14 @@ export function useOffers({ marketId, listing, dropId, basketId }: OrderSource) 
   const offers = [
     ...listings.filter(({ type, status }) => type === 'sell' && status === 'active').map(listingOffer),
     ...(baskets.data?.items ?? [])
-      .filter(({ status, listingIds }) => status === 'active' && (!dropId || (drop && holdsAll(drop, listingIds))))
+      .filter(
+        ({ status, listingIds }) => status === 'active' && (!dropId || (drop && holdsAll(drop, listingIds))),
+      )
       .map(basketOffer),
   ];
   const leads = ({ id }: { id: string }) => Number([listing?.id, basketId, dropId].includes(id));
-  const leadFirst = <Item extends { id: string }>(items: Item[]) => [...items].sort((a, b) => leads(b) - leads(a));
+  const leadFirst = <Item extends { id: string }>(items: Item[]) =>
+    [...items].sort((a, b) => leads(b) - leads(a));
 
   return {
     market: {
@@ -43,6 +46,9 @@ export function useOffers({ marketId, listing, dropId, basketId }: OrderSource) 
     },
     offers: leadFirst(offers),
     drops: leadFirst(allDrops),
-    more: !dropId && shelf.hasNextPage ? { busy: shelf.isFetchingNextPage, onPress: () => shelf.fetchNextPage() } : null,
+    more:
+      !dropId && shelf.hasNextPage
+        ? { busy: shelf.isFetchingNextPage, onPress: () => shelf.fetchNextPage() }
+        : null,
   };
 }
