@@ -71,6 +71,7 @@ for (const visitor of ['stranger', 'buyer', 'garden', 'moderator']) {
       await test.step(route, async () => {
         const name = route.replace(/\W+/g, '-').replace(/^-|-$/g, '') || 'browse';
         await page.setViewportSize({ width: 390, height: 844 });
+        await page.emulateMedia({ colorScheme: 'light' });
         await page.goto(
           route.replace(
             /([\w-]+)\/\[id\]/,

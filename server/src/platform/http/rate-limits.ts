@@ -29,13 +29,12 @@ function slowDown(waitMs: number) {
 }
 
 /** Counts in this process alone, so that a refusal costs no query. */
-export const limitRate = (services: Services, rate: Rate, key: string) =>
-  limiters
-    .of(services)
-    [rate].consume(key)
-    .catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw slowDown(msBeforeNext);
-    });
+export async function limitRate(services: Services, rate: Rate, key: string) {
+  const limiter = limiters.of(services)[rate];
+  await limiter.consume(key).catch(({ msBeforeNext }: RateLimiterRes) => {
+    throw slowDown(msBeforeNext);
+  });
+}
 
 /** Counts across all servers. Call it outside a transaction when a refused attempt must still count. */
 export async function limitAttempts(
