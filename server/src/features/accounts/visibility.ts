@@ -31,7 +31,7 @@ export function nameSeenBy(viewerId: string | SQLWrapper, personId: string | SQL
 const lockUsers = (work: Work, ids: string[], strength: 'share' | 'no key update') =>
   work.db.select().from(users).where(inArray(users.id, ids)).orderBy(asc(users.id)).for(strength);
 
-/** Taken first by a block, a suspension or a deletion: it waits for dealings under way, and holds off new ones. */
+/** Taken first by a block or a suspension: it waits for dealings under way, and holds off new ones. */
 export const holdAccounts = (work: Work, ids: string[]) => lockUsers(work, ids, 'no key update');
 
 /** Taken first by a write between two people, so that it cannot slip past a block or suspension made at the same time. */
