@@ -15,7 +15,7 @@ export const Drop = z.object({
   /** The zone of its first item's spot. */
   timeZone: z.string(),
   status: z.enum(['upcoming', 'live', 'ended', 'cancelled']),
-  /** Its items that are on offer. Its owner gets them all. */
+  /** Its items that are on offer. Its owner gets them all, except on the Market Page. */
   listingIds: z.array(Id),
   listings: z.array(Listing),
 });

@@ -23,12 +23,12 @@ export function dropStatus({ cancelledAt, startsAt, endsAt }: DropRow, now: Date
   return startsAt <= now ? ('live' as const) : ('upcoming' as const);
 }
 
-/** Drops as replies show them. Only the owner is given items that are not on offer. */
+/** Drops as replies show them. Only the owner is given items that are not on offer, unless it is `asPublic`. */
 export async function presentDrops(
   work: Work,
   viewer: Viewer,
   where: SQL | undefined,
-  { orderBy = [asc(drops.startsAt), asc(drops.id)], limit = 100 } = {},
+  { orderBy = [asc(drops.startsAt), asc(drops.id)], limit = 100, asPublic = false } = {},
 ) {
   const rows = await work.db
     .select({ ...getTableColumns(drops), marketName })
@@ -40,7 +40,9 @@ export async function presentDrops(
     .limit(limit);
 
   return (await withListings(work, viewer, rows)).map((drop) => {
-    const items = drop.listings.filter(({ status, ownerId }) => status === 'active' || ownerId === viewer.id);
+    const items = drop.listings.filter(
+      ({ status, ownerId }) => status === 'active' || (ownerId === viewer.id && !asPublic),
+    );
     return {
       ...drop,
       status: dropStatus(drop, work.now),
@@ -58,7 +60,9 @@ export const dropById = async (work: Work, viewer: Viewer, id: string) =>
 /** A Market's live and upcoming Drops that can be ordered from. */
 export async function dropsOf(work: Work, viewer: Viewer, marketId: string) {
   await visibleMarket(work, viewer, marketId);
-  return presentDrops(work, viewer, and(eq(drops.marketId, marketId), dropOnOffer(viewer.id, work.now)));
+  return presentDrops(work, viewer, and(eq(drops.marketId, marketId), dropOnOffer(viewer.id, work.now)), {
+    asPublic: true,
+  });
 }
 
 export async function ownDrops(work: Work, seller: Trader) {

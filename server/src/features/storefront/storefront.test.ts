@@ -144,9 +144,10 @@ describe('a Drop', () => {
     const { id } = await seller.call(api.createDrop, { body });
     expect((await buyer.attempt(api.cancelDrop, { params: { id } })).status).toBe(404);
     await sellOut(seller, kale);
-    expect((await buyer.call(api.listMarketDrops, at(seller))).items).toMatchObject([
-      { listingIds: [beets.id] },
-    ]);
+    for (const viewer of [buyer, seller])
+      expect((await viewer.call(api.listMarketDrops, at(seller))).items).toMatchObject([
+        { listingIds: [beets.id] },
+      ]);
     await sellOut(seller, beets);
     expect((await buyer.call(api.listMarketDrops, at(seller))).items).toEqual([]);
   });

@@ -46,7 +46,7 @@ export function UpdateAlerts() {
 
   useServerEvent('update.new', (alert) => {
     const fromMarket = MARKET_UPDATE_KINDS.some((kind) => kind === alert.kind);
-    void invalidate(...INBOX_READS, ...(fromMarket ? MARKET_READS : []));
+    void invalidate(...INBOX_READS, ...(fromMarket ? MARKET_READS : [api.getOwnMarket]));
     if (fromMarket) void lookAgain();
     return alertOnce([alert]);
   });
