@@ -1,27 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { api } from '@market/contract';
 import { expect, expectAccessible, samplePhoto, signIn, test } from './support';
+import { addPhotos, button, cardsOn, MORNING, photosOf, selectEveryCard } from './support/morning';
 
-const MORNING =
-  'tomato,zucchini,cucumber,bell pepper,carrot,potato,onion,kale,apple,strawberry,sunflower,eggs,bread,jam';
-
-/** The first labelled photo of each item. */
-function photosOf(...items) {
-  const rows = readFileSync(samplePhoto('labelled', 'labels.tsv'), 'utf8')
-    .split('\n')
-    .map((row) => row.split('\t'));
-  return items.map((item) => samplePhoto('labelled', rows.find((row) => row[1] === item)[0]));
-}
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const cardsOn = (page) => page.getByRole('article');
+const samplesOf = (...items) => photosOf(samplePhoto(), items);
 const listingsOf = async (seller) => (await seller.call(api.listOwnListings)).items;
-
-async function addPhotos(page, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photos').click();
-  await (await chooser).setFiles(files);
-}
 
 /** The page itself still loads, as an installed app would. `fate` says what becomes of each API request. */
 async function flakySignal(context) {
@@ -43,7 +25,7 @@ test('check 5: three photos give three drafts, and nothing is listed until Publi
 }) => {
   const seller = await neighbor();
   const page = await openApp(seller, '/ask');
-  await addPhotos(page, photosOf('tomato', 'strawberry', 'sunflower'));
+  await addPhotos(page, samplesOf('tomato', 'strawberry', 'sunflower'));
 
   await expect(button(page, 'Publish')).toHaveCount(3);
   await expect(cardsOn(page).getByRole('heading')).toContainText([/tomato/i, /strawberr/i, /sunflower/i]);
@@ -82,7 +64,7 @@ test('a 14-photo morning, with the connection cut and the page reloaded, ends wi
     if (request.method() === 'POST' && request.url().endsWith('/ai/drafts')) drafts++;
     return drafts > 5 ? 'reply lost' : 'answered';
   };
-  await addPhotos(page, photosOf(...MORNING.split(',')));
+  await addPhotos(page, samplesOf(...MORNING));
   await expect(cards).toHaveCount(14);
   await expect(banner).toBeVisible();
   signal.fate = () => 'lost';
@@ -98,8 +80,7 @@ test('a 14-photo morning, with the connection cut and the page reloaded, ends wi
   signal.fate = () => 'answered';
   await expect(first).toContainText('Live');
   await expect(button(page, 'Publish')).toHaveCount(13, { timeout: 60_000 });
-  await page.getByRole('button', { name: /^Select (all|ready)$/ }).click();
-  for (const box of await page.getByRole('checkbox', { name: /^Select / }).all()) await box.check();
+  await selectEveryCard(page);
 
   let posts = 0;
   signal.fate = (request) => {
@@ -128,7 +109,7 @@ test('photos outlive an expired sign-in, and two tabs post each of them once', a
   await seller.spot();
   const page = await openApp(seller, '/ask');
   await page.route('**/api/media', (route) => route.fulfill({ status: 401, json: {} }));
-  await addPhotos(page, photosOf('tomato', 'sunflower'));
+  await addPhotos(page, samplesOf('tomato', 'sunflower'));
   await expect(page).toHaveURL(/sign-in/);
   await page.unrouteAll();
   await signIn(page, seller);

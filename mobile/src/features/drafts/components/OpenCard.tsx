@@ -1,5 +1,6 @@
 import { categoryOf } from '@market/contract';
 import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { Button, Callout, Heading, Icon, IconButton, Text, Touchable } from '@/ui';
 import { useBatchActions } from '../actions';
 import type { DraftCard } from '../card';
@@ -9,6 +10,9 @@ import { MergeQuestion } from './merging';
 import { ItemQuestions, MemoryQuestions, Reminders } from './Prompts';
 import { TermsStrip } from './TermsStrip';
 import type { Tool } from './tool';
+
+/** An answered question closes up, and the buttons that slide under the finger wait this long. */
+const SHIFT_MS = 400;
 
 function TickMark({ ticked }: { ticked: boolean }) {
   const look = ticked ? 'border-action bg-action' : 'border-faint';
@@ -35,6 +39,8 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
   const shown = shownOn(card);
   const problems = card.checked ? postFrom(card).problems : {};
   const faults = [...new Set([...Object.values(problems), ...(refusal ? [refusal] : [])])];
+  const questions = [shown.unsure, lookAlike, shown.asksSameRecipe].filter(Boolean).length;
+  const shifting = useDebounce(questions, SHIFT_MS)[0] > questions;
   const prompts = { card, shown, onTool };
 
   return (
@@ -77,7 +83,9 @@ export function OpenCard({ card, refusal, lookAlike, publishing, onTool, onPubli
       <Reminders {...prompts} />
       {faults.length > 0 && <Callout tone="danger" title="Needs fixing" message={faults.join('\n')} />}
 
-      <View className="flex-row flex-wrap items-center justify-end">
+      <View
+        className={`flex-row flex-wrap items-center justify-end ${shifting ? 'pointer-events-none' : ''}`}
+      >
         <IconButton
           icon="ellipsis-horizontal"
           label="More"
