@@ -30,3 +30,12 @@ test('check 12: deleting an account removes its listings, and the same email sta
   await feed.reload();
   await expect(feed.getByText('Nothing nearby yet — widen your radius')).toBeVisible();
 });
+
+test("colors follow the system's scheme, in classes and in text alike", async ({ openApp }) => {
+  const page = await openApp(null, '/', { colorScheme: 'dark' });
+  const heading = page.getByRole('heading', { name: 'Neighborhood' });
+  await expect(heading).toHaveCSS('color', 'rgb(250, 250, 250)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(heading).toHaveCSS('color', 'rgb(23, 23, 23)');
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});

@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Appearance, View } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { persistIn, preferenceStore } from '@/storage';
@@ -12,9 +12,13 @@ export const useAppearance = create(
   persist(() => ({ choice: 'system' as AppearanceChoice }), persistIn(preferenceStore, 'appearance')),
 );
 
+// One subscription for all. In a browser `useColorScheme` subscribes anew on each render, and can miss a change.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+
 export function useScheme() {
   const choice = useAppearance((state) => state.choice);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
   return choice === 'system' ? system : choice;
 }
 
