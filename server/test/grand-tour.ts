@@ -235,7 +235,7 @@ async function disputing({ me, friend, rival, moderator, word, picture }) {
     api.deleteStockReason,
   );
   await readAll(moderator, {}, api.listCases, api.countCases, api.getStaffProfile, api.listStockReasons);
-  await moderator.call(api.namePersonalAccount, { body: { personalEmail: me.email } });
+  await moderator.call(api.namePersonalAccount, { body: { personalEmail: rival.email } });
 }
 
 async function keepingHouse({ me }) {

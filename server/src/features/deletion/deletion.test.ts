@@ -33,6 +33,7 @@ beforeAll(async () => {
     word: WORD,
     picture: await photoOf('tomatoes'),
   });
+  await moderator.call(api.namePersonalAccount, { body: { personalEmail: me.email } });
   const files = await town.db.select().from(media).where(eq(media.ownerId, me.id));
   traces = [me.id, me.marketId, me.email, NAME, WORD, ...files.map(({ key }) => key)];
 });
