@@ -14,10 +14,11 @@ import { callerFor, startWorker } from './worker';
 /** Posts whose form is still open, and shows the outcome itself. */
 export const awaitedPosts = new Set<string>();
 
-async function upload(accountId: string, { id, permit, fields }: Post, file: string) {
+async function upload(accountId: string, { permit, fields }: Post, file: string) {
   const call = callerFor(accountId);
   const uri = await keptUri(accountId, file);
-  const options = { idempotencyKey: `${id}/${file}` };
+  // A card that is fixed and published again brings the same permit, which must not be stored twice.
+  const options = { idempotencyKey: `${file}/${fields.categoryId}` };
   if (file !== permit?.file) return (await call(api.uploadPhoto, { file: photoFile({ uri }) }, options)).key;
 
   const form = { categoryId: fields.categoryId, expiresOn: permit.expiresOn };
