@@ -1,4 +1,5 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { newId } from '@/lib';
 import {
   aListing,
   anAccount,
@@ -52,16 +53,31 @@ test('a photo that cannot be stripped is never uploaded', async () => {
   expect(app.callsTo('uploadPhoto')).toEqual([]);
 });
 
+test('a photo that is still uploading at Publish is sent once', async () => {
+  const key = newId();
+  const uploadPhoto = () => new Promise((resolve) => setTimeout(resolve, 3000, { key }));
+  const handlers = { ...withSpot, uploadPhoto, createListing: aListing() };
+  const app = await openApp('/post?type=free&title=Plums&categoryId=fruit', handlers);
+  for (const button of ['Add photos', 'Review', 'Publish']) await tap(button);
+  await waitFor(() => expect(app.callsTo('createListing')[0].body.photos).toEqual([key]), {
+    timeout: 7000,
+    interval: 500,
+  });
+  expect(app.callsTo('uploadPhoto')).toHaveLength(1);
+});
+
 test('an unfinished post is there when Post opens again', async () => {
   const account = anAccount();
-  await openApp('/post', withSpot, { account });
+  await openApp('/post', { ...withSpot, uploadPhoto: { key: newId() } }, { account });
   await tap('Trade');
+  await tap('Add photos');
   await fill('Description', 'Come to 12 Elm Street');
   expect(screen.getByText(/looks like a street address/)).toBeOnTheScreen();
   screen.unmount();
 
   await openApp('/post', withSpot, { account });
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Come to 12 Elm Street');
+  expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
 });
 
 test('an edit sends only what changed, and asks first when it returns the listing to review', async () => {

@@ -1,6 +1,6 @@
 import { api } from '@market/contract';
 import * as ImagePicker from 'expo-image-picker';
-import { callApi, notifyProblem, type LocalFile } from '@/api';
+import { callApi, notifyProblem, useBearer, type LocalFile } from '@/api';
 import { countOf, notify } from '@/lib';
 import type { PhotoSize } from './photo-size';
 import { reencode } from './reencode';
@@ -63,27 +63,41 @@ export const photoFile = ({ uri }: Pick<CleanPhoto, 'uri'>): LocalFile => ({
 interface Upload {
   done: Promise<string>;
   key?: string;
+  stop: () => void;
 }
 
-const uploads = new WeakMap<CleanPhoto, Upload>();
+/** By address, since forms copy their values. A key belongs to one account. */
+const uploads = new Map<string, Upload>();
+useBearer.subscribe(() => uploads.clear());
 
 export const uploadedKeyOf = (photo: AnyPhoto) =>
-  typeof photo === 'string' ? photo : uploads.get(photo)?.key;
+  typeof photo === 'string' ? photo : uploads.get(photo.uri)?.key;
 
 function uploadOnce(photo: CleanPhoto) {
-  const upload: Upload = uploads.get(photo) ?? {
-    done: callApi(api.uploadPhoto, { file: photoFile(photo) }).then(
+  const stopper = new AbortController();
+  const upload: Upload = uploads.get(photo.uri) ?? {
+    stop: () => stopper.abort(),
+    done: callApi(api.uploadPhoto, { file: photoFile(photo) }, { signal: stopper.signal }).then(
       ({ key }) => (upload.key = key),
       (problem) => {
-        uploads.delete(photo);
+        uploads.delete(photo.uri);
         throw problem;
       },
     ),
   };
-  uploads.set(photo, upload);
+  uploads.set(photo.uri, upload);
   return upload.done;
 }
 
 /** Gives each photo's key, in order. Trying again sends only those that failed. */
 export const uploadPhotos = (photos: AnyPhoto[]) =>
   Promise.all(photos.map((photo) => (typeof photo === 'string' ? photo : uploadOnce(photo))));
+
+/** Gives each photo as its key if it is up within `patienceMs`. Slower uploads are stopped, for the outbox to send. */
+export async function finishUploads(photos: AnyPhoto[], patienceMs: number): Promise<AnyPhoto[]> {
+  const running = photos.flatMap((photo) => (typeof photo !== 'string' && uploads.get(photo.uri)) || []);
+  const timer = setTimeout(() => running.forEach(({ stop }) => stop()), patienceMs);
+  await Promise.allSettled(running.map(({ done }) => done));
+  clearTimeout(timer);
+  return photos.map((photo) => uploadedKeyOf(photo) ?? photo);
+}

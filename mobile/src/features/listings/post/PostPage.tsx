@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { invalidate, setCached, useApiQuery, useOnline } from '@/api';
 import { useAccount } from '@/auth';
 import { notify } from '@/lib';
-import { uploadedKeyOf, uploadPhotos } from '@/features/media';
+import { finishUploads, uploadPhotos } from '@/features/media';
 import { Button, Callout, Screen, useLeaveGuard, useSchemaForm } from '@/ui';
 import { LISTING_READS } from '../reads';
 import { TYPE_WORDS } from '../wording';
@@ -22,6 +22,8 @@ import {
 import { AddressWarning, PostFields, PostProblems } from './PostFields';
 import { ReviewStep, StepBar, STEPS, TypeStep, type Step } from './steps';
 import { forgetUnfinishedPost, keepUnfinishedPost, unfinishedPostOf } from './unfinished-post';
+
+const UPLOAD_PATIENCE_MS = 8000;
 
 interface Props {
   /** The link's query, which may fill in some fields. */
@@ -92,7 +94,7 @@ export function PostPage(props: Props) {
   });
 
   const publish = form.submit(async (valid) => {
-    const sent = online ? valid.photos.map((photo) => uploadedKeyOf(photo) ?? photo) : valid.photos;
+    const sent = online ? await finishUploads(valid.photos, UPLOAD_PATIENCE_MS) : valid.photos;
     const listing = await props.send(composedOf({ ...valid, photos: sent })).catch((problem) => {
       setStep('Details');
       throw problem;
