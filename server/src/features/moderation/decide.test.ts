@@ -1,6 +1,7 @@
 import { api } from '@market/contract';
 import { expect, test } from 'vitest';
 import { reverse, startChat } from '../../../test/dealings';
+import { placeOrder } from '../../../test/orders';
 import { byId, caseOn, decideOn, EGGS, report, verdict } from '../../../test/staff';
 import { decisionsOf, edit, statusFor, updatesOf, useStaffedTown } from '../../../test/staffed-town';
 
@@ -71,7 +72,8 @@ test('dismissing a report never publishes a listing that waits for review', asyn
 
 test('an unsafe-food removal warns those who got it, across a block and a suspension', async () => {
   const { seller, buyer, listing } = await conversation();
-  const [asker] = await neighbors('Ash');
+  const [asker, orderer] = await neighbors('Ash', 'Orr');
+  await seller.call(api.acceptOrder, byId(await placeOrder(orderer, listing, {}, town.now())));
   await asker.call(api.createClaim, { ...byId(listing), body: { message: 'Me too?' } });
   await report(buyer, 'listing', listing, 'unsafe_food');
   await buyer.call(api.blockUser, { params: { userId: seller.id } });
@@ -79,7 +81,7 @@ test('an unsafe-food removal warns those who got it, across a block and a suspen
   const decision = await decideOn(dana, listing, 'suspend', { alsoRemove: true, warnBuyers: true });
   const warnings = async (person) => (await updatesOf(person)).filter(({ kind }) => kind === 'food_warning');
   expect(await warnings(buyer)).toMatchObject([{ body: expect.stringContaining('Tomatoes') }]);
-  expect(await warnings(asker)).toEqual([]);
+  expect([(await warnings(orderer)).length, (await warnings(asker)).length]).toEqual([1, 0]);
   await reverse(dana, decision);
   expect((await warnings(buyer))[0].title).toContain('withdrawn');
 });

@@ -3,6 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { emitToUsers } from '../../platform/realtime/rooms';
 import type { Work } from '../../platform/work';
 import { approvedClaimants } from '../claims';
+import { acceptedBuyers } from '../orders';
 import { sendNotice } from '../updates';
 import { titleOf, type CaseRow } from './case-log';
 import { evidence, type DecisionRow } from './tables';
@@ -56,6 +57,7 @@ export async function tellBuyers(work: Work, row: CaseRow, { withdrawn }: { with
         title: 'Food that you got may be unsafe',
         body: `A moderator removed “${title}” because it may be unsafe. Don’t eat it. If you feel ill, call a doctor.`,
       };
-  for (const userId of new Set(await approvedClaimants(work, row.targetId)))
+  const served = [...(await approvedClaimants(work, row.targetId)), ...(await acceptedBuyers(work, row.targetId))];
+  for (const userId of new Set(served))
     await sendNotice(work, { userId, kind: FOOD_WARNING, ...words, link: foodWarningLink(row.id) });
 }
