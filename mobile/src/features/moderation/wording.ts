@@ -18,7 +18,7 @@ export const FILTER_WORDS: Record<QueueFilter, { label: string; icon: IconName; 
   urgent: { label: 'Urgent', icon: 'alert-circle-outline', empty: 'No threats or unsafe food' },
   reports: { label: 'Reports', icon: 'flag-outline', empty: 'No open reports' },
   screenings: { label: 'Screenings', icon: 'shield-checkmark-outline', empty: 'Nothing waits for screening' },
-  appeals: { label: 'Appeals', icon: 'scale-outline', empty: 'No appeals' },
+  appeals: { label: 'Appeals', icon: 'arrow-undo-outline', empty: 'No appeals' },
   aging: { label: 'Near 24 hours', icon: 'time-outline', empty: 'Nothing is near 24 hours' },
   decided: { label: 'Closed', icon: 'checkmark-done-outline', empty: 'No closed cases yet' },
 };
@@ -48,7 +48,7 @@ export const subjectOf = ({ targetType, owner }: CaseSummary) =>
 /** "12 min", "21 h", "3 days". Hours run to 48, since the queue's aim is 24. */
 export function showWait(since: string, now: number) {
   const minutes = Math.max(0, differenceInMinutes(now, since));
-  if (minutes < 60) return `${minutes} min`;
+  if (minutes < 60) return `${minutes || '<1'} min`;
   return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / (24 * 60))} days`;
 }
 

@@ -57,7 +57,10 @@ export async function tellBuyers(work: Work, row: CaseRow, { withdrawn }: { with
         title: 'Food that you got may be unsafe',
         body: `A moderator removed “${title}” because it may be unsafe. Don’t eat it. If you feel ill, call a doctor.`,
       };
-  const served = [...(await approvedClaimants(work, row.targetId)), ...(await acceptedBuyers(work, row.targetId))];
+  const served = [
+    ...(await approvedClaimants(work, row.targetId)),
+    ...(await acceptedBuyers(work, row.targetId)),
+  ];
   for (const userId of new Set(served))
     await sendNotice(work, { userId, kind: FOOD_WARNING, ...words, link: foodWarningLink(row.id) });
 }

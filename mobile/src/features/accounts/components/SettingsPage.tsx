@@ -76,7 +76,7 @@ export function SettingsPage() {
           <RowGroup title="Safety">
             <Row icon="ban-outline" label="Blocked users" href="/settings/blocked" />
             <Row icon="flag-outline" label="My reports" href="/settings/reports" />
-            <Row icon="scale-outline" label="Warnings and appeals" href="/standing" />
+            <Row icon="arrow-undo-outline" label="Warnings and appeals" href="/standing" />
           </RowGroup>
         </>
       )}

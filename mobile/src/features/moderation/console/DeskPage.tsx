@@ -110,12 +110,7 @@ export function DeskPage() {
   return (
     <Screen title="Staff settings" back="/staff" onRefresh={reasons.refetch}>
       <RowGroup note="Cases about your personal account, and those that it reports, go to a colleague where there is one.">
-        <Row
-          icon="settings-outline"
-          label="Password, appearance and sign-out"
-          detail={email}
-          href="/settings"
-        />
+        <Row icon="settings-outline" label="Account and sign-out" detail={email} href="/settings" />
         <Row icon="people-outline" label="Community rules" href="/rules" />
         <Row
           icon="person-outline"

@@ -45,7 +45,7 @@ export function Appeal({ decision }: { decision: OwnDecision }) {
   if (!decision.canAppeal) return null;
   return (
     <>
-      <Button variant="secondary" icon="scale-outline" label="Appeal" onPress={() => setWriting(true)} />
+      <Button variant="secondary" icon="arrow-undo-outline" label="Appeal" onPress={() => setWriting(true)} />
       {writing && <AppealSheet decision={decision} onClose={() => setWriting(false)} />}
     </>
   );

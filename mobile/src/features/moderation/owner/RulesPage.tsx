@@ -40,7 +40,7 @@ const RULES: [IconName, title: string, text: string][] = [
     'Both are on every listing, Market and conversation. Nobody is told who reported or blocked them. Staff read a conversation only when it is reported. If anyone is in danger, call 911 first.',
   ],
   [
-    'scale-outline',
+    'arrow-undo-outline',
     'When a rule is broken',
     'A moderator may remove a listing, warn, or suspend an account. You are always given the reason, and can appeal each decision once.',
   ],

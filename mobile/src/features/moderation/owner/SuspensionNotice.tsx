@@ -30,7 +30,7 @@ export function SuspensionNotice() {
       </QueryView>
       <RowGroup>
         <Row icon="people-outline" label="Community rules and contact" href="/rules" />
-        <Row icon="scale-outline" label="Warnings and appeals" href="/standing" />
+        <Row icon="arrow-undo-outline" label="Warnings and appeals" href="/standing" />
       </RowGroup>
       <RowGroup>
         <Row icon="log-out-outline" label="Sign out" onPress={signOut} />

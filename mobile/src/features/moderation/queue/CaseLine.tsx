@@ -34,7 +34,7 @@ export function CaseLine({ row, now, columns }: Props) {
           <Icon name={TARGET_WORDS[row.targetType].icon} size={20} tone={urgent ? 'danger' : 'second'} />
         </View>
         <View className="flex-1">
-          <Text strong numberOfLines={1}>
+          <Text strong numberOfLines={columns ? 1 : 2}>
             {row.title}
           </Text>
           <Text variant="note" tone="second" numberOfLines={1}>

@@ -19,7 +19,7 @@ export function CaseTags({ row }: { row: CaseSummary }) {
       {reporterCount > 1 && <Tag icon="people" label={countOf(reporterCount, 'reporter')} />}
       {screening && <Tag tone="action" label="Screening" />}
       {screening?.perishable && <Tag tone="success" icon="leaf" label="Perishable" />}
-      {appealed && <Tag tone="action" icon="scale" label="Appeal" />}
+      {appealed && <Tag tone="action" icon="arrow-undo" label="Appeal" />}
       {openedByStaff && <Tag label="Opened by staff" />}
       {aging && <Tag tone="warning" icon="time" label="Near 24 hours" />}
       {status === 'closed' && <Tag label={lastOutcome ? OUTCOME_WORDS[lastOutcome].done : 'Closed'} />}

@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api';
 import { countOf } from '@/lib';
-import { Button, Checkbox, FormProblem, Segments, Sheet, useSchemaForm } from '@/ui';
+import { Button, Checkbox, FormProblem, Segments, Sheet, Text, useSchemaForm } from '@/ui';
 import { KeyCap } from '../keys/KeyCap';
 import { takeFocus, useKeys } from '../keys/use-keys';
 import { STAFF_READS } from '../reads';
 import { OUTCOME_WORDS } from '../wording';
 import { CasePhotos } from './CasePhotos';
-import { Fields } from './EvidenceView';
+import { fieldsOf } from './evidence-fields';
 import { ReasonPicker } from './ReasonPicker';
 
 const CHOICES = (['approve', 'reject'] as const).map((value) => ({
@@ -91,8 +91,13 @@ export function BatchSheet({ file, version, onDecided, onClose }: Props) {
               value={others.length < chosen.length}
               onChange={(on) => setValue('cases', on ? [...others, row] : others)}
             />
-            <CasePhotos file={file} photos={content.photos} />
-            <Fields content={content} omit="Title" />
+            <CasePhotos small file={file} photos={content.photos} />
+            <Text variant="note" tone="second">
+              {Object.entries(fieldsOf(content))
+                .filter(([label, value]) => value && label !== 'Title')
+                .map(([label, value]) => `${label}: ${value}`)
+                .join('\n')}
+            </Text>
           </View>
         );
       })}

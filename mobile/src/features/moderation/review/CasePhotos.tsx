@@ -82,14 +82,19 @@ export function PhotoSheet({
 interface Props {
   file: Case;
   photos: string[];
+  small?: boolean;
   /** Blurs them until this is called by a tap. */
   onReveal?: () => void;
 }
 
-export function CasePhotos({ file, photos, onReveal }: Props) {
+export function CasePhotos({ file, photos, small, onReveal }: Props) {
   const [opened, setOpened] = useState<string | null>(null);
   if (photos.length === 0) return null;
-  const size = photos.length === 1 ? 'aspect-[4/3] w-full max-w-80' : 'aspect-square w-[31%] max-w-44';
+  const size = small
+    ? 'h-24 w-24'
+    : photos.length === 1
+      ? 'aspect-[4/3] w-full max-w-96'
+      : 'aspect-square w-[31%] max-w-44';
 
   return (
     <View className="flex-row flex-wrap gap-2">

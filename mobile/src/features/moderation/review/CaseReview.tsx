@@ -8,7 +8,7 @@ import { takeNext, useShift } from '../console/shift';
 import { useNow } from '../console/use-now';
 import { useWide } from '../console/use-wide';
 import { KeyButton } from '../keys/KeyCap';
-import { useKeys } from '../keys/use-keys';
+import { takeFocus, useKeys } from '../keys/use-keys';
 import { CaseTags } from '../queue/CaseTags';
 import { STAFF_READS } from '../reads';
 import { OUTCOME_WORDS, showWait, subjectOf } from '../wording';
@@ -72,7 +72,7 @@ export function CaseReview({ file }: { file: CaseFile }) {
           small={!wide}
           label={OUTCOME_WORDS[outcome].label}
           shortcut={OUTCOME_WORDS[outcome].key}
-          variant={outcome === 'approve' ? 'primary' : outcome === 'dismiss' ? 'tinted' : 'secondary'}
+          variant={outcome === 'approve' ? 'primary' : 'secondary'}
           disabled={busy}
           className={wide ? 'grow basis-[45%]' : 'grow'}
           onPress={() => choose(outcome)}
@@ -125,66 +125,71 @@ export function CaseReview({ file }: { file: CaseFile }) {
   );
 
   return (
-    <Screen
-      wide
-      back="/staff"
-      title={file.title}
-      subtitle={`${subjectOf(file)}${file.status === 'open' ? ` · waiting ${showWait(file.openedAt, now)}` : ''}`}
-      scroll={!wide}
-      actions={
-        <KeyButton
-          small
-          variant="plain"
-          shortcut="n"
-          label={mayDecide ? 'Skip' : 'Next case'}
-          onPress={skip}
-        />
-      }
-      footer={
-        !wide &&
-        (newsNote || outcomeButtons) && (
-          <>
-            {newsNote}
-            {outcomeButtons}
-          </>
-        )
-      }
-    >
-      {wide ? (
-        <View className="flex-1 flex-row">
-          <ScrollView
-            {...SCROLLS_BY_KEYS}
-            className="flex-1"
-            contentContainerClassName="gap-4 px-4 pb-6 pt-1"
-          >
-            <CaseTags row={file} />
-            {matter}
-          </ScrollView>
-          <View className="w-[380px]">
-            <ScrollView contentContainerClassName="gap-4 pb-6 pl-1 pr-4 pt-1">
+    <>
+      <Screen
+        wide
+        back="/staff"
+        title={file.title}
+        subtitle={`${subjectOf(file)}${file.status === 'open' ? ` · waiting ${showWait(file.openedAt, now)}` : ''}`}
+        scroll={!wide}
+        actions={
+          <KeyButton
+            small
+            variant="plain"
+            shortcut="n"
+            label={mayDecide ? 'Skip' : 'Next case'}
+            onPress={skip}
+          />
+        }
+        footer={
+          !wide &&
+          (newsNote || outcomeButtons) && (
+            <>
               {newsNote}
-              {file.status === 'open' && (
-                <Panel title="Decide">
-                  {outcomeButtons}
-                  {batchButton}
-                  <LeaseLine file={file} {...leasing} />
-                </Panel>
-              )}
-              {background}
+              {outcomeButtons}
+            </>
+          )
+        }
+      >
+        {wide ? (
+          <View className="flex-1 flex-row">
+            <ScrollView
+              {...SCROLLS_BY_KEYS}
+              className="flex-1"
+              contentContainerClassName="gap-4 px-4 pb-6 pt-1"
+            >
+              {/* Focused, so that the arrow keys scroll the evidence at once. */}
+              <View ref={takeFocus} tabIndex={-1} className="web:outline-none">
+                <CaseTags row={file} />
+              </View>
+              {matter}
             </ScrollView>
+            <View className="w-[380px]">
+              <ScrollView contentContainerClassName="gap-4 pb-6 pl-1 pr-4 pt-1">
+                {newsNote}
+                {file.status === 'open' && (
+                  <Panel title="Decide">
+                    {outcomeButtons}
+                    {batchButton}
+                    <LeaseLine file={file} {...leasing} />
+                  </Panel>
+                )}
+                {background}
+              </ScrollView>
+            </View>
           </View>
-        </View>
-      ) : (
-        <>
-          <View className="gap-1">
-            <CaseTags row={file} />
-            <LeaseLine file={file} {...leasing} />
-          </View>
-          {matter}
-          {batchButton}
-          {background}
-        </>
-      )}
+        ) : (
+          <>
+            <View className="gap-1">
+              <CaseTags row={file} />
+              <LeaseLine file={file} {...leasing} />
+            </View>
+            {matter}
+            {batchButton}
+            {background}
+          </>
+        )}
+      </Screen>
       {sheet === 'batch' ? (
         <BatchSheet
           file={file}
@@ -200,6 +205,6 @@ export function CaseReview({ file }: { file: CaseFile }) {
       ) : (
         sheet && <VerdictSheet file={file} outcome={sheet} onDecide={decideAndGoOn} onClose={close} />
       )}
-    </Screen>
+    </>
   );
 }

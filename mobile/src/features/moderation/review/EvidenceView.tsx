@@ -24,17 +24,9 @@ function Field({ label, changed, children }: { label: string; changed: boolean; 
   );
 }
 
-export function Fields({
-  content,
-  changed = [],
-  omit,
-}: {
-  content: Evidence;
-  changed?: string[];
-  omit?: string;
-}) {
+function Fields({ content, changed = [] }: { content: Evidence; changed?: string[] }) {
   return Object.entries(fieldsOf(content)).map(([label, value], at) =>
-    label !== omit && (value || changed.includes(label)) ? (
+    value || changed.includes(label) ? (
       <Field key={label} label={label} changed={changed.includes(label)}>
         <Text selectable variant={at === 0 ? 'heading' : 'callout'}>
           {value || 'None'}
@@ -73,6 +65,7 @@ export function EvidenceView({ file }: { file: CaseFile }) {
   const lastSeq = content.kind === 'thread' ? (content.messages.at(-1)?.seq ?? 0) : 0;
   const since = current?.kind === 'thread' ? current.messages.filter(({ seq }) => seq > lastSeq) : [];
   const unchanged = current && changed.length === 0 && since.length === 0;
+  const abreast = wide && (unchanged || !current);
   const deleted = !current && content.kind === 'listing';
 
   return (
@@ -95,8 +88,16 @@ export function EvidenceView({ file }: { file: CaseFile }) {
           action={deleted ? <Tag tone="warning" label="Since deleted" /> : unchanged && status}
           className={half}
         >
-          {photosOf(content)}
-          <Fields content={content} />
+          {content.kind !== 'thread' && (
+            <View className={abreast ? 'flex-row gap-6' : 'gap-3'}>
+              {content.photos.length > 0 && (
+                <View className={abreast ? 'w-[45%]' : ''}>{photosOf(content)}</View>
+              )}
+              <View className={abreast ? 'flex-1 gap-3' : 'gap-3'}>
+                <Fields content={content} />
+              </View>
+            </View>
+          )}
           {content.kind === 'thread' && <Transcript key={frozen.id} {...content} />}
           {content.kind === 'user' &&
             content.requests.map(({ about, message, sentAt }) => (

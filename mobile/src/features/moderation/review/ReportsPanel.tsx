@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { timeAgo } from '@/lib';
-import { Button, Divider, Tag, Text } from '@/ui';
+import { Divider, Tag, Text, Touchable } from '@/ui';
 import { personHref } from '../console/shift';
 import { Panel, Quote } from './Panel';
 
 function recordOf({ open, actioned, dismissed }: StaffReport['record']) {
-  if (open + actioned + dismissed === 1) return 'their first report';
-  return `their reports: ${actioned} acted on, ${dismissed} dismissed, ${open} open`;
+  if (open + actioned + dismissed === 1) return 'first report';
+  return `${open + actioned + dismissed} reports, ${actioned} acted on, ${dismissed} dismissed`;
 }
 
 export function ReportsPanel({ reports }: { reports: StaffReport[] }) {
@@ -20,27 +20,29 @@ export function ReportsPanel({ reports }: { reports: StaffReport[] }) {
         <Fragment key={id}>
           {at > 0 && <Divider />}
           <View className="gap-1">
-            <View className="flex-row items-center justify-between gap-2">
-              <View className="flex-1 gap-0.5">
-                <Text strong variant="callout">
-                  {REPORT_REASON_LABELS[reason]}
-                </Text>
-                <Text variant="note" tone="second">
-                  {`${timeAgo(createdAt)} · ${recordOf(record)}`}
-                </Text>
-                {status !== 'open' && <Tag label={status === 'actioned' ? 'Acted on' : 'Dismissed'} />}
-              </View>
-              <Button
-                small
-                role="link"
-                variant="plain"
-                icon="person-outline"
-                label={reporter.displayName}
-                className="-mr-2 max-w-[45%]"
-                onPress={() => router.push(personHref(reporter.id))}
-              />
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text strong variant="callout">
+                {REPORT_REASON_LABELS[reason]}
+              </Text>
+              <Text variant="note" tone="second">
+                {timeAgo(createdAt)}
+              </Text>
+              {status !== 'open' && <Tag label={status === 'actioned' ? 'Acted on' : 'Dismissed'} />}
             </View>
             {text ? <Quote>{text}</Quote> : null}
+            <Touchable
+              role="link"
+              shrink={1}
+              className="-my-2 min-h-11 justify-center self-start"
+              onPress={() => router.push(personHref(reporter.id))}
+            >
+              <Text variant="note" tone="second">
+                <Text strong variant="note" tone="action">
+                  {reporter.displayName}
+                </Text>
+                {` · ${recordOf(record)}`}
+              </Text>
+            </Touchable>
           </View>
         </Fragment>
       ))}

@@ -96,15 +96,8 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
           options={file.people.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         />
       )}
-      <ReasonPicker
-        outcome={outcome}
-        hint="The owner reads this. Never name a reporter."
-        value={values.reason ?? ''}
-        error={formState.errors.reason?.message}
-        onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
-      />
       {outcome === 'suspend' && (
-        <View className="flex-row items-center gap-3">
+        <View className="-mb-3 flex-row items-center gap-3">
           <ChipsField
             control={control}
             name="suspendDays"
@@ -115,6 +108,13 @@ export function VerdictSheet({ file, outcome, onDecide, onClose }: Props) {
           <KeyCap name="f" />
         </View>
       )}
+      <ReasonPicker
+        outcome={outcome}
+        hint="The owner reads this. Never name a reporter."
+        value={values.reason ?? ''}
+        error={formState.errors.reason?.message}
+        onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
+      />
       {options.map(([name, key, words]) => (
         <View key={name} className="-mt-3 flex-row items-center gap-3">
           <Checkbox

@@ -1,6 +1,6 @@
 import { api, type CaseFile, type Verdict } from '@market/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { asProblem, callApi, invalidate, useApiMutation } from '@/api';
+import { asProblem, callApi, invalidate, setCached, useApiMutation } from '@/api';
 import { useAccount } from '@/auth';
 import { useShift } from '../console/shift';
 import { QUEUE_READS } from '../reads';
@@ -8,7 +8,10 @@ import { OUTCOME_WORDS } from '../wording';
 
 /** Takes a free case's lease on opening it, and gives it back on leaving. */
 export function useLease({ id, status, lease, recusal }: CaseFile) {
-  const take = useApiMutation(api.leaseCase, { invalidates: [api.getCase] });
+  const take = useApiMutation(api.leaseCase, {
+    onSuccess: (held) =>
+      setCached(api.getCase, { params: { id } }, (file) => file && { ...file, lease: held.lease }),
+  });
   const takeIfFree = useEffectEvent(() => {
     // A refusal means that a colleague was quicker, which the case then shows.
     if (status === 'open' && !lease && !recusal) take.mutateAsync({ params: { id } }).catch(() => undefined);
