@@ -73,7 +73,9 @@ export async function buildApp(
     async close() {
       services.io.engine.close();
       await services.io.of('/').adapter.close();
-      await Promise.all([http.close(), stopSweeps?.()]);
+      // A connection that was busy when closing began would otherwise be kept alive after its reply.
+      const closingIdle = setInterval(() => http.server.closeIdleConnections(), 100);
+      await Promise.all([http.close(), stopSweeps?.()]).finally(() => clearInterval(closingIdle));
       await Promise.all([...services.resources.values()].map(({ close }) => close()));
       await database.close();
     },

@@ -4,8 +4,10 @@ import { join } from 'node:path';
 import { api, DRAFT_REFUSALS, showDollars } from '@market/contract';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { signUp } from '../../../test/client';
 import { isRight, labelledPhotos } from '../../../test/labelled-photos';
 import { samplePhoto } from '../../../test/photo-folder';
+import { startServer } from '../../../test/server-process';
 import { startTestApp } from '../../../test/test-app';
 import { recognizer } from './recognition/recognizer';
 
@@ -99,6 +101,18 @@ test('past its bounded queue a seller gets a 429 to retry', async () => {
   const replies = await Promise.all(Array.from({ length: 70 }, () => draftKey(photoKey)));
   expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200, 429]));
   expect(replies.find(({ status }) => status === 429).headers.get('retry-after')).toBe('3');
+});
+
+test('a server that is stopped while drafting replies first, then exits cleanly', async () => {
+  const server = await startServer({ LARGE_MODEL: 'off' });
+  onTestFinished(() => server.stop());
+  await server.modelsReady();
+  const seller = await signUp(server.address);
+  const body = { photoKey: await seller.upload(await readFile(goods[0].path)) };
+  const drafts = Array.from({ length: 8 }, () => seller.call(api.draftFromPhoto, { body }));
+  await Promise.race(drafts);
+  expect(await server.stop()).toBe(0);
+  expect(await Promise.all(drafts)).toHaveLength(8);
 });
 
 test('while the model loads or cannot be had, drafting says so and the rest works', async () => {

@@ -15,7 +15,7 @@ export interface GoodsSeen {
   mayBeWriting: boolean;
 }
 
-export const CALIBRATION = {
+const CALIBRATION = {
   /** Turns cosines into log odds. */
   scale: 110,
   /** The large model's part of the two opinions. */
