@@ -88,15 +88,16 @@ export function propose(request: Request, listings: OwnListing[], goods: Goods, 
 
   const isAble = (listing: OwnListing) => canChange(intent, wording, listing);
   const found = mentions.map((mention) => ({ mention, ...listingsNamed(mention, listings, goods) }));
+  const nearMatches = [...new Set(found.flatMap(({ related }) => related.filter(isAble)))];
   const meant = new Set<OwnListing>();
-  for (const { mention, named, related } of found) {
+  for (const { mention, named } of found) {
     const able = named.filter(isAble);
     const [only] = able.length ? able : named;
     if (able.length > 1)
       return askWhich(request, able, `${able.length} listings match. Which one do you mean?`);
     if (only) meant.add(only);
-    else if (related.some(isAble))
-      return askWhich(request, related.filter(isAble), 'I found no exact match. Do you mean one of these?');
+    else if (nearMatches.length)
+      return askWhich(request, nearMatches, 'I found no exact match. Do you mean one of these?');
     else
       return {
         text: `I can't find “${mention.join(' ')}” among your listings.${listings.length ? ` You have:\n${bullets(listings.map(labelOf))}` : ''}`,

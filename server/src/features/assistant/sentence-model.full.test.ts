@@ -5,7 +5,7 @@ import { openSentenceModel } from './understanding/sentence-model';
 
 it('with MiniLM, understands 95% of every stored phrasing, and proposes no wrong change', async () => {
   const model = await openSentenceModel(readSettings({ MODEL_DIR: process.env.MODEL_DIR }).MODEL_DIR);
-  const phrasings = ['development'].flatMap(readPhrasings);
+  const phrasings = ['development', 'held-out'].flatMap(readPhrasings);
   const { misses, wrongChanges } = await scorePhrasings(phrasings, { ...SAMPLE_SELLER, ...model }).finally(
     model.close,
   );

@@ -23,7 +23,7 @@ const CAN_CHANGE: Record<ChangeKind, (listing: OwnListing) => boolean> = {
 
 /** "Relist" and "put it back up" restock what is sold out, and renew what has expired. */
 function kindFor(asked: ChangeKind, wording: string, { status }: OwnListing): ChangeKind {
-  if (!/\b(?:relist|repost|reactivate|back)\b/.test(wording)) return asked;
+  if (!/\b(?:relist|repost|reactivate|revive|up again|back)\b/.test(wording)) return asked;
   if (asked === 'renew' && status === 'sold_out') return 'restock';
   return asked === 'restock' && status === 'expired' && !/\d/.test(wording) ? 'renew' : asked;
 }

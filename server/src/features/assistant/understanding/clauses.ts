@@ -12,7 +12,7 @@ export interface Clause {
 
 export const anyOf = (...patterns: string[]) => new RegExp(`(?<![\\w$])(?:${patterns.join('|')})(?!\\w)`);
 
-const VERBS = `mark|set|flag|put|make|change|update|switch|adjust|renew|extend|refresh|bump|relist|repost|reactivate|restock|replenish|refill|add|top|bring|keep|give|raise|increase|lower|reduce|decrease|drop|cut|slash|knock|take|discount|double|reprice|price|charge|sell|push|reset|show|list|go|stop`;
+const VERBS = `throw|toss|hike|jack|mark|set|flag|put|make|change|update|switch|adjust|renew|extend|refresh|bump|relist|repost|reactivate|revive|restock|replenish|refill|add|top|bring|keep|give|raise|increase|lower|reduce|decrease|drop|cut|slash|knock|take|discount|double|reprice|price|charge|sell|push|reset|show|list|go|stop`;
 
 const COURTESY = new RegExp(
   anyOf(
@@ -52,9 +52,9 @@ const REQUEST = new RegExp(
   `^(?:and |now |also )*(?:(?:can|could|would|will) (?:you|we)(?! (?:tell|check|see|show me|say|explain|remind|suggest|recommend|think)\\b) |(?:would you )?mind |let us |(?:i|we) (?:want|need|would like|have) (?:you )?to(?! (?:know|see|check|ask)\\b) |time to |(?:${VERBS})(?! (?:me|of|on|for|check)\\b)(?: |$))`,
 );
 const QUESTION = anyOf(
-  '^(?:and |also )?(?:is|are|am|was|were|did|does|has|should|shall|would|could|can|will|may|any|anything|anyone)',
+  '^(?:and |also )?(?:is|are|am|was|were|did|does|has|should|shall|would|could|can|will|may|any|anything|anyone)(?! not (?!you|i|we))',
   '^(?:and |also )?(?:do|have) (?:i|we|you|they|people|the|my|any|X)',
-  '(?<!\\w )(?:when|where|who)|what|which|how|why|whether',
+  '(?<!\\w )(?:when|where|who)|what(?! an? \\w+$)|which|how|why|whether',
   '(?:should|can|could|do|did) (?:i|we)|wonder(?:ing)?|tell me|(?:want|need|like) to (?:know|see|check)|right$|or not$',
 );
 const NEGATION = anyOf(
@@ -64,6 +64,7 @@ const NEGATION = anyOf(
 const NOT_NOW = anyOf(
   `(?:need|want|have|like) to (?!(?:${VERBS}|stay|be)\\b)\\w+|(?:need|want) (?:some )?more(?! time)`,
   '^(?!X |it |the X |my X |everything )\\w+ (?:has|sells|charges)',
+  'X at [a-z][\\w ]* (?:is|are|costs?)',
   // The subject is something else, as in "the bugs on the X are gone".
   '(?<!price |stock |count |listing |post )(?:on|in|from|around) (?:the|my) X (?:are|is)',
   'almost|nearly|hardly|barely|few|by mistake|by accident|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',

@@ -14,7 +14,9 @@ export const EXAMPLES = {
     X supply is used up | i gave away the rest of the X | not a single X left | take the X off sale , they are all taken
     a customer cleared out my X | the whole batch of X is sold | X are history , all bought | the X are wiped out
     show the X as gone | the final X went to a neighbor | my X bin is empty | we blew through all the X | X inventory is 0
-    the X sold down to nothing | every X has found a home | close out the X , they all sold | i have nothing left of the X`),
+    the X sold down to nothing | every X has found a home | close out the X , they all sold | i have nothing left of the X
+    a chef bought every X i had | one buyer took the lot of X | X , gone | the X is all sold , what a morning
+    folks grabbed up the last X | my entire X harvest is sold`),
   restock: lines(`
     restock my X | X are back in stock | i have more X | restock the X with 5 | add 5 more X
     just picked 5 more pounds of X | got a fresh batch of X | put the X back on sale | X are available again
@@ -25,7 +27,9 @@ export const EXAMPLES = {
     i have 5 X ready now | the hens gave me 5 more dozen X | X are in stock | load up 5 more X | the X are for sale again
     5 fresh loaves of X are ready to sell | increase the X stock by 5 | bump the X count up to 5 | X add 5 pound
     i canned 5 more jars of X | pulled 5 more pound of X from the garden | plenty of X again | i now have 5 X
-    just brought in another round of X | switch the X back to available | X are flowing again , 5 jars on hand`),
+    just brought in another round of X | switch the X back to available | X are flowing again , 5 jars on hand
+    5 dozen X just came in | throw 5 more on the X listing | plus 5 bags of X | the X is on again | toss in 5 extra X
+    i just pulled 5 loaves of X out of the oven | 5 more pints of X came off the vine`),
   renew: lines(`
     renew my X | renew the X listing | please extend the X listing | keep the X up for another month
     give the X another 30 days | can you renew the X | the X listing needs more time | refresh my X post
@@ -35,7 +39,8 @@ export const EXAMPLES = {
     run the X ad for another month | keep the X going | stop the X from expiring | X post needs renewing
     i want the X to stay up longer | keep the X on the site | add 30 days to the X post | make the X listing last longer
     my X ad lapsed , can you fix it | i need the X listing renewed | tack another month onto the X | revive the X listing
-    X listing timed out , bring it back | give the X post a fresh 30 days | buy the X some more time | restart the X ad`),
+    X listing timed out , bring it back | give the X post a fresh 30 days | buy the X some more time | restart the X ad
+    would you mind renewing the X | put my expired X up again | do another round on the X listing`),
   set_price: lines(`
     change the X price to $5 | set the X to $5 | make the X $5 a pound | X are $5 now | drop the X to $5
     raise the price of X to $5 | lower my X price | can you change the price on my X | X should be $5 each
@@ -43,7 +48,8 @@ export const EXAMPLES = {
     bump the X up by $5 | put the X at $5 a dozen | new price for X is $5 | update X from $5 to $5 | reprice the X at 5
     make the X cheaper | cut the X price in half | mark down the X to $5 | let us do $5 on the X | go $5 per jar on X
     X are going up to $5 | i am asking $5 for the X from now on | $5 a pound for the X | X now cost $5 | let the X go for $5
-    X down to $5 | X to $5 | up the X by $5 | X need to be $5 | i want $5 for the X | $5 off the X | X are $5 from today`),
+    X down to $5 | X to $5 | up the X by $5 | X need to be $5 | i want $5 for the X | $5 off the X | X are $5 from today
+    i am charging $5 for X now | hike the X to $5 | i am selling the X at $5 now | from now on X are $5`),
   worth_selling: lines(`
     what is worth selling | what should i sell | what sells well around here | what are people looking for nearby
     what do my neighbors want | what is in demand right now | any wanted posts near me | is anyone looking for X
@@ -54,7 +60,9 @@ export const EXAMPLES = {
     what is in short supply nearby | best thing to offer this time of year | what moves fast in this neighborhood
     should i bother listing my X | what do folks need around town | any gaps in the local market
     would people buy X | what else could i offer | what would bring in the most money | who wants X nearby
-    what should i sell next | is anyone else selling X | what are people requesting | what is trending around me`),
+    what should i sell next | is anyone else selling X | what are people requesting | what is trending around me
+    which goods do neighbors request most | what items are in the wanted ads | what do shoppers here need more of
+    what would fly off the shelf | what is worth my time to make | which things are hard to find around here`),
   expiring: lines(`
     what expires soon | which listings are about to expire | is anything expiring | do i need to renew anything
     when does my X listing expire | how long until the X expires | what is ending this week | show my expiring listings
@@ -64,7 +72,9 @@ export const EXAMPLES = {
     when do my listings come down | will any of my posts disappear soon | how much longer is the X up for
     did i renew the X | what is going stale | expiration dates
     when does the X listing run out | which of my things end soon | when is the X post up | what is on its last days
-    am i about to lose any listings | is the X close to expiring | what is timing out | deadlines on my posts`),
+    am i about to lose any listings | is the X close to expiring | what is timing out | deadlines on my posts
+    any listings near the end | are any posts almost over | what is nearly out of days | any old listings about to close
+    which ads will be taken down first | what comes off the site next`),
   pricing: lines(`
     what should i charge for X | how much should i ask for my X | what do X go for around here | what are X worth
     is $5 too much for X | what is a fair price for X | going rate for X | how should i price my X
@@ -74,7 +84,9 @@ export const EXAMPLES = {
     should i raise the X to $5 | are my X too cheap | what would people pay for X | average local price of X per pound
     what are the neighbors asking for X | am i overcharging | is my X price competitive | not sure what to ask for X
     how much for X | what do i list X at | good price for a loaf of X | what is the market rate on X | should the X cost more
-    is $5 a rip off for X | what do X fetch these days | could i get more for my X`),
+    is $5 a rip off for X | what do X fetch these days | could i get more for my X
+    what are X selling for | typical cost of X | is my X underpriced | is my X overpriced | what can i ask for a X
+    what is X going for at the market | how many dollars is a X worth | what do buyers pay for X | is $5 about right for X`),
   sales: lines(`
     how were my sales | how much did i make this month | how did sales go last month | what did i earn in may
     show my sales summary | am i making a profit | how is business | what are my expenses this month
@@ -95,7 +107,8 @@ export const EXAMPLES = {
     is it too early for X | what is there to do in the garden | when will X be ready to pick | what to sow for spring
     is it safe to set out my X seedlings | can i grow X where i live | anything i can get in the dirt right now
     too late to put in X | too early for X outside | is it X planting time | what should i be starting from seed
-    when is frost over here | what do i grow over winter | which vegetables go in next month | good time to seed X`),
+    when is frost over here | what do i grow over winter | which vegetables go in next month | good time to seed X
+    am i too late for X this year | did i miss the window for X | is there still time for X | what month do X go in`),
   status: lines(`
     are my X sold out | is the X listing still active | how many X do i have left | what am i selling right now
     show my listings | what is the price on my X | did the X sell out | what do i have listed | which items are sold out

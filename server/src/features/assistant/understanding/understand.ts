@@ -31,7 +31,7 @@ const SUPPORT: Record<ChangeKind, RegExp> = {
   sold_out: anyOf(
     'out|gone|last|all|every|entire|whole|none|nothing|0|sold|taken|claimed|spoken|finished|end|empty|up|rest',
   ),
-  restock: anyOf('more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|have \\d+'),
+  restock: anyOf('more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|came in|have \\d+'),
   renew: anyOf(
     'longer|more|another|again|bump|refresh|keep|stay|reset|expir\\w+|lapsed|days|month|clock|back',
   ),
@@ -63,6 +63,23 @@ function goodsOf(clause: Clause, all: Clause[]): Mention[] {
   return !namesOthers && lenders.length === 1 ? (lenders[0]?.mentions ?? []) : [];
 }
 
+/** A clause that gives the figure for a change named in another: "collected 5 dozen X, put them back". */
+const GIVES_FIGURE: Partial<Record<ChangeKind, RegExp>> = {
+  restock: /^(?:(?:i |we )?(?:now )?(?:have |got |picked |baked |made |collected |harvested |canned |found )+(?:another )?)?\d+(?: \w+){0,4}$/,
+  set_price: /^(?:make it |say |let us say )?\$?[\d.,]*\d(?: (?:a|per) \w+| each)?$/,
+};
+
+function withFigure({ clause, kind }: { clause: Clause; kind: ChangeKind }, all: Clause[], meant: Mention[]): string {
+  if (/\d/.test(clause.text)) return clause.text;
+  const givers = all.filter(
+    (other) =>
+      GIVES_FIGURE[kind]?.test(other.text) &&
+      other.mentions.every((mention) => meant.includes(mention)) &&
+      moodOf(other, [other]) !== 'hedged',
+  );
+  return [clause, ...givers].map(({ text }) => text).join(' ');
+}
+
 function cuedChanges(clauses: Clause[]) {
   return clauses.flatMap((clause) => {
     const cue = cueIn(clause.text);
@@ -89,19 +106,8 @@ export async function understand({ masked, mentions }: Heard, matchIntent: Match
       (topic) => odds[topic] >= SURE_OTHERWISE,
     );
     if (asked.mood === 'statement' && cued.length === 1 && overruling) return whole(overruling);
-    const amounts = clauses.filter(
-      (other) =>
-        other === asked.clause ||
-        (!other.mentions.length &&
-          /\d/.test(other.text) &&
-          !/\d/.test(asked.clause.text) &&
-          moodOf(other, [other]) === 'statement'),
-    );
-    return {
-      intent: asked.kind,
-      wording: amounts.map((clause) => clause.text).join(' '),
-      mentions: goodsOf(asked.clause, clauses),
-    };
+    const meant = goodsOf(asked.clause, clauses);
+    return { intent: asked.kind, wording: withFigure(asked, clauses, meant), mentions: meant };
   }
   if (cued[0]) return whole(withoutChange(cued[0].kind, cued[0].mood, odds));
 

@@ -23,7 +23,7 @@ export const SHORTHAND = new Map(
     pls plz plez=please, thx ty thanx=thanks, rn=right now, atm=right now, b4=before, abt bout=about, w=with
     tmrw tmr=tomorrow, wk=week, mo mnth=month, yr=year, ppl peeps=people, rly=really, cuz coz bc=because
     smth sth=something, nuthin=nothing, qty=quantity, avail=available, oos=out of stock, exp=expire
-    soldout=sold out, sellout=sell out, restok=restock, reup=restock, til=till, prolly=probably
+    soldout=sold out, sellout=sell out, renue renu=renew, reup=restock, til=till, prolly=probably
     buck bucks dollar usd=dollars, cent=cents, percent=%, lb lbs pounds=pound, doz dz dozens=dozen, ea apiece=each
     oz ounces=ounce, yeah yep yup yea=yes, okay k kk=ok`),
 );
@@ -50,7 +50,8 @@ export const UNIT_WORDS =
   `each piece pound ounce kg kilo dozen pint quart gallon jar loaf bunch bag box basket
   carton bottle bar pack tray flat head ear bundle bouquet pot slice bushel cord skein stem`.split(/\s+/);
 
-const OTHER_WORDS = `actually afternoon ago ahead already also always anymore apart asap asked away basically because
+const OTHER_WORDS = `coop throw toss hike jack plus renewing restocking extending marking
+  actually afternoon ago ahead already also always anymore apart asap asked away basically because
   besides both but came cents claimed completely decrease discount dollars double down empty ended entirely evening except
   finally four friday had he her higher him his hmm honestly if increase instead kindly later less lol maybe monday
   most much nearly neither night none nor off officially oh once oops planning possible pretty probably quick rather
