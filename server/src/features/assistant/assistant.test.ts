@@ -79,6 +79,12 @@ describe('a proposed action', () => {
   });
 });
 
+it("refuses to draft from another user's picture", async () => {
+  const [seller, other] = [await town.signUp(), await town.signUp()];
+  const { status } = await seller.attempt(api.askAssistant, { body: { photoKeys: [await other.upload()] } });
+  expect([404, 422]).toContain(status);
+});
+
 describe('an answer', () => {
   it('lists what expires within three days, which one request renews', async () => {
     const [seller, cucumbers] = await sellerOf();
@@ -104,7 +110,7 @@ describe('an answer', () => {
     await blocked.post({ type: 'wanted', title: 'Peaches' });
     await seller.call(api.blockUser, { params: { userId: blocked.id } });
     const { text } = await say(seller, "What's worth selling?");
-    expect(text).toContain('Okra: wanted by 1, offered by 0, in season');
+    expect(text).toContain('Okra: wanted by 1, offered by nobody, in season');
     expect(text).not.toMatch(/rhubarb|peaches/i);
   });
 

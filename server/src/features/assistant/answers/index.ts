@@ -22,7 +22,7 @@ const ANSWERS: Record<Topic, (question: Question) => Outcome | Promise<Outcome>>
   sales: howSalesWent,
   planting: whatToPlant,
   status: whatIsListed,
-  leave: () => ({ text: "Okay, I've changed nothing. Tell me when you want a listing changed." }),
+  leave: () => ({ text: "Okay, I've changed nothing. To change a listing now, say something like “mark my cucumbers sold out”." }),
   help: () => ({ text: `Here is what I can do:\n${ABILITIES}\nTry “mark my cucumbers sold out”.` }),
   thanks: () => ({ text: 'Any time.' }),
   other: () => ({

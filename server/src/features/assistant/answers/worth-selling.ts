@@ -50,7 +50,7 @@ export async function whatToSell(question: Question): Promise<Outcome> {
     return {
       item,
       gap: demand - supply,
-      line: `${item.title}: wanted by ${demand}, offered by ${supply}${season}`,
+      line: `${item.title}: wanted by ${demand || 'nobody'}, offered by ${supply || 'nobody'}${season}`,
     };
   };
   const bestFirst = (items: CatalogueItem[]) =>

@@ -78,8 +78,8 @@ export function readQuantity(spoken: string, stock: Stock): Reading | undefined 
 
   const ask = `How many do you have of ${stock.title}${stock.unit ? `, counted by the ${stock.unit === 'each' ? 'piece' : stock.unit}` : ''}?`;
   const after = wording.slice(wording.indexOf(figure) + figure.length);
-  const [said] = unitsIn(after);
-  const byTheDozen = said === 'dozen' && unitsOf(stock).includes('each');
+  const [said, counted] = unitsIn(after);
+  const byTheDozen = said === 'dozen' && unitsOf(stock).includes(counted ?? 'each');
   const countsItems = !said && /^ (?:\w+ )?X/.test(after) && isMeasured(stock);
   if (others.length || !/^[1-9]\d{0,3}$/.test(figure) || countsItems) return { ask };
   if (!byTheDozen && !fitsUnit(said, stock)) return { ask };

@@ -39,7 +39,7 @@ const CUES: [ChangeKind, RegExp][] = [
     'restock',
     anyOf(
       'restock(?:ed)?|mind restocking|replenish|refill|top (?:up|off)|back in stock|(?:in stock|available) again|back on sale',
-      `(?:X|they) (?:are|is) back(?! ordered)|(?:mark|make) ${IT} (?:as )?(?:available|in stock)`,
+      `(?:X|they) (?:are|is) back(?! ordered)|(?:mark|make|show|set|list) ${IT} (?:as )?(?:available|in stock)`,
       '(?:got|have|picked|baked|made|harvested|collected|found) (?:\\d+ |some |a )?(?:\\w+ )?(?:more|another)(?: \\w+){0,3} X',
       '[1-9]\\d*(?: \\w+){0,3} X (?:are |is )?(?:now )?(?:available|ready|in stock|for sale)|X add \\d+',
       '(?:add|^plus) (?:\\d+|a dozen)(?: \\w+){0,3} X|(?:new|fresh|another) batch of X',
@@ -49,7 +49,7 @@ const CUES: [ChangeKind, RegExp][] = [
   [
     'renew',
     anyOf(
-      'mind (?:renewing|extending|relisting)|renew|extend|relist|repost|reactivate|revive',
+      'mind (?:renewing|extending|relisting)|renew|extend|relist|repost|reactivate|revive|an extension',
       `^bump ${IT}$|keep ${IT} (?:going|alive|running)`,
       '(?:need|want|like|get)s?\\b.* (?:renewed|renewing|renewal|extended|relisted|reposted)',
       `(?:give|keep|run) ${IT}\\b.* (?:another|more|longer|extra)(?: 30)?(?: month| days| time|$)`,

@@ -1,4 +1,6 @@
 import type { Mention } from './mentions';
+import { UNIT_WORDS } from './vocabulary';
+import { stem } from './wording';
 
 /** `hedged` covers all that does not ask for a change now: negations, plans, maybes and hearsay. */
 export type Mood = 'request' | 'statement' | 'question' | 'hedged';
@@ -12,7 +14,7 @@ export interface Clause {
 
 export const anyOf = (...patterns: string[]) => new RegExp(`(?<![\\w$])(?:${patterns.join('|')})(?!\\w)`);
 
-const VERBS = `throw|toss|hike|jack|mark|set|flag|put|make|change|update|switch|adjust|renew|extend|refresh|bump|relist|repost|reactivate|revive|restock|replenish|refill|add|top|bring|keep|give|raise|increase|lower|reduce|decrease|drop|cut|slash|knock|take|discount|double|reprice|price|charge|sell|push|reset|show|list|go|stop`;
+const VERBS = `label|throw|toss|hike|jack|mark|set|flag|put|make|change|update|switch|adjust|renew|extend|refresh|bump|relist|repost|reactivate|revive|restock|replenish|refill|add|top|bring|keep|give|raise|increase|lower|reduce|decrease|drop|cut|slash|knock|take|discount|double|reprice|price|charge|sell|push|reset|show|list|go|stop`;
 
 const COURTESY = new RegExp(
   anyOf(
@@ -62,7 +64,7 @@ const NEGATION = anyOf(
   '(?:keep|leave)\\b.* (?:at|as|alone)|stays?(?! up| listed| live)',
 );
 const NOT_NOW = anyOf(
-  `(?:need|want|have|like) to (?!(?:${VERBS}|stay|be)\\b)\\w+|(?:need|want) (?:some )?more(?! time)`,
+  `(?:need|want|have|like) to (?!(?:${VERBS}|stay|be|get)\\b)\\w+|(?:need|want) (?:some )?more(?! time)`,
   '^(?!X |it |the X |my X |everything )\\w+ (?:has|sells|charges)',
   'X at [a-z][\\w ]* (?:is|are|costs?)',
   // The subject is something else, as in "the bugs on the X are gone".
@@ -70,7 +72,7 @@ const NOT_NOW = anyOf(
   'almost|nearly|hardly|barely|few|by mistake|by accident|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',
   'will(?! you)|going to|gon|planning|plan to|tomorrow|tonight|later|next \\w+|after|in \\d+ \\w+',
   '(?:on|by|this|starting|come) (?:(?!today)\\w+day|weekend)',
-  'might|maybe|probably|perhaps|may be|could be|think|thinking|thought|considering|hope|hoping|wish|tempted|bet',
+  'might|maybe|probably|perhaps|may be|could be|thinks?|thinking|thought|considering|hope|hoping|wish|tempted|bet',
   'last (?:year|season|time|month|week)|usually|always|often|used to|were|was',
   'said|says|asked|asking|told|heard|wants|offered|his|her|their|store|neighbors?(?! (?:took|bought|grabbed|got|claimed))|order of',
   '(?:i|we|you) (?:have )?(?:already )?(?:marked|renewed|extended|changed|raised|lowered|dropped|updated)',
@@ -81,6 +83,28 @@ const SECOND_THOUGHTS = anyOf(
   'never mind|not yet|not now|not until|not till|not today|not really|not sure|scratch that|forget (?:it|that)|cancel that|kidding|jk|wait|hold (?:off|on)',
 );
 const BARE_DOUBT = /^(?:no|not|do not|do not do (?:it|that)|tomorrow|later|maybe|next \w+|i think|right)$/;
+
+const NEWS = anyOf(
+  'sold|gone|out|ran|run|back|restocked|available|unavailable|in stock|done|finished',
+  'got|picked|baked|made|harvested|collected|canned|found|more',
+);
+const PLAIN_LEAD = new Set(
+  `i we it they there that those X my our the a an of and all both every single last final whole entire one rest
+   am is are has have do been get go need want would like marked listing post ad batch supply stock loaves no not longer any
+   now today already finally officially totally completely fully really definitely sadly also fresh clean flat tapped
+   hens again to as them drop bit`.split(/\s+/),
+);
+const BOUGHT = anyOf('bought|took|cleaned|cleared|wiped|grabbed|claimed|snapped|came|laid|gave|brought|pulled');
+
+/**
+ * Only known words may lead up to a statement's news. Any other could make it someone else's or less than
+ * true: "my cousin sold out of X", "the X are far from gone".
+ */
+function isPlainNews(text: string): boolean {
+  const [lead = '', ...after] = text.split(NEWS);
+  const isPlain = (word: string) => PLAIN_LEAD.has(word) || UNIT_WORDS.includes(stem(word));
+  return !after.length || BOUGHT.test(lead) || (lead.match(/[a-zX]+/g) ?? []).every(isPlain);
+}
 
 /** `cue` is the wording that named the change. Its own "no", as in "no more X", is not a negation. */
 export function moodOf(clause: Clause, all: Clause[], cue?: RegExp): Mood {
@@ -103,5 +127,6 @@ export function moodOf(clause: Clause, all: Clause[], cue?: RegExp): Mood {
     '',
   );
   if (isTakenBack || NEGATION.test(rest) || NOT_NOW.test(now)) return 'hedged';
-  return isRequest ? 'request' : 'statement';
+  if (isRequest) return 'request';
+  return isPlainNews(clause.text) ? 'statement' : 'hedged';
 }

@@ -62,7 +62,8 @@ export const EXAMPLES = {
     would people buy X | what else could i offer | what would bring in the most money | who wants X nearby
     what should i sell next | is anyone else selling X | what are people requesting | what is trending around me
     which goods do neighbors request most | what items are in the wanted ads | what do shoppers here need more of
-    what would fly off the shelf | what is worth my time to make | which things are hard to find around here`),
+    what would fly off the shelf | what is worth my time to make | which things are hard to find around here
+    would locals go for X | would neighbors be into X`),
   expiring: lines(`
     what expires soon | which listings are about to expire | is anything expiring | do i need to renew anything
     when does my X listing expire | how long until the X expires | what is ending this week | show my expiring listings
@@ -117,7 +118,8 @@ export const EXAMPLES = {
     do i still have X in stock | what am i currently charging for X | is anything out of stock | should i mark the X sold out
     do i need to restock anything | have i run out of X | what happens if i mark the X sold out | can people see my X
     what is live in my market | what is in my shop | how much X is left | what have i got for sale | is the X showing as sold
-    list my stuff | show everything i have posted`),
+    list my stuff | show everything i have posted
+    what is my X priced at | how much is my X listed for`),
   leave: lines(`
     do not mark the X sold out | the X are not sold out | do not renew the X | leave the X alone | never mind
     no need to restock the X | do not change the price | keep the X price as it is | i still have plenty of X
