@@ -6,7 +6,10 @@ import { expect, expectAccessible, test } from './support';
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
-test('check 6: a proposed change does nothing on Cancel, and applies on Confirm', async ({ neighbor, openApp }) => {
+test('check 6: a proposed change does nothing on Cancel, and applies on Confirm', async ({
+  neighbor,
+  openApp,
+}) => {
   const seller = await neighbor();
   const params = await seller.post({ title: 'Cucumbers' });
   const status = async () => (await seller.call(api.getListing, { params })).status;
@@ -32,6 +35,8 @@ test('check 6: a proposed change does nothing on Cancel, and applies on Confirm'
   await page.getByRole('link', { name: /Garden Planner/ }).click();
   await expect(page.getByRole('heading', { name: 'This month' })).toBeVisible();
   await expect(page.getByText(/NOAA/)).toBeVisible();
+  await button(page, 'Next month').click();
+  await expect(page.getByRole('heading', { name: /^In \w+$/ })).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -62,9 +67,15 @@ test('check 11: a $20 sale and a $5 seed expense in May net $15', async ({ neigh
   await expectAccessible(page);
 });
 
-test('an approved grower logs a stage that the owner sees, and lists the harvest', async ({ neighbor, openApp }) => {
+test('an approved grower logs a stage that the owner sees, and lists the harvest', async ({
+  neighbor,
+  openApp,
+}) => {
   const [owner, grower] = [await neighbor({ name: 'Olive' }), await neighbor({ name: 'Gus' })];
-  const claim = await grower.call(api.createClaim, { params: await owner.post(PLOT), body: { message: 'Hello' } });
+  const claim = await grower.call(api.createClaim, {
+    params: await owner.post(PLOT),
+    body: { message: 'Hello' },
+  });
   await owner.call(api.approveClaim, { params: claim });
   await grower.spot();
 

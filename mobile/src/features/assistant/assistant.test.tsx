@@ -12,13 +12,17 @@ async function say(text) {
 it('asks which listing, and confirms the proposal only on the tap', async () => {
   const choice = { listingId: newId(), label: 'Cucumbers · $2 / lb · active' };
   const app = await openApp('/ask', {
-    askAssistant: ({ body }) => (body.listingId ? proposal : { text: 'Which one?', drafts: [], pending: 'asked', choices: [choice] }),
+    askAssistant: ({ body }) =>
+      body.listingId ? proposal : { text: 'Which one?', drafts: [], pending: 'asked', choices: [choice] },
     confirmAction: { ...action, status: 'confirmed' },
   });
   await say('mark it sold out');
   await tap(choice.label);
   await screen.findByText(action.summary);
-  expect(app.callsTo('askAssistant')[1].body).toMatchObject({ pending: 'asked', listingId: choice.listingId });
+  expect(app.callsTo('askAssistant')[1].body).toMatchObject({
+    pending: 'asked',
+    listingId: choice.listingId,
+  });
   expect(app.callsTo('confirmAction')).toEqual([]);
 
   await tap('Confirm');

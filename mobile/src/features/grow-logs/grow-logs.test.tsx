@@ -3,10 +3,27 @@ import { anAccount, fill, openApp, pageWith, screen, tap } from '@/testing';
 
 const [grower, owner] = [anAccount({ displayName: 'Gus' }), anAccount({ displayName: 'Olive' })];
 const id = newId();
-const entry = { id: newId(), logId: id, stage: 'planted', crop: 'Basil', note: 'By the shed', photos: [], date: '2027-05-01' };
+const entry = {
+  id: newId(),
+  logId: id,
+  stage: 'planted',
+  crop: 'Basil',
+  note: 'By the shed',
+  photos: [],
+  date: '2027-05-01',
+};
 const harvest = { title: 'Basil', description: '', categoryId: 'herbs', photos: [] };
 const handlers = {
-  getGrowLog: { id, plotTitle: 'Back bed', growerId: grower.id, grower, ownerId: owner.id, owner, latest: entry, harvest },
+  getGrowLog: {
+    id,
+    plotTitle: 'Back bed',
+    growerId: grower.id,
+    grower,
+    ownerId: owner.id,
+    owner,
+    latest: entry,
+    harvest,
+  },
   listGrowEntries: pageWith(entry),
   addGrowEntry: entry,
 };
@@ -17,7 +34,11 @@ it('lets the grower log a stage and start a harvest listing', async () => {
   await tap('Flowering', 'radio');
   await fill('Note', 'Bees!');
   await tap('Save');
-  expect(app.callsTo('addGrowEntry')[0].body).toMatchObject({ stage: 'flowering', crop: 'Basil', note: 'Bees!' });
+  expect(app.callsTo('addGrowEntry')[0].body).toMatchObject({
+    stage: 'flowering',
+    crop: 'Basil',
+    note: 'Bees!',
+  });
 
   await tap('List harvest');
   expect(app.pathname()).toBe('/post');

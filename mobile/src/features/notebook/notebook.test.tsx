@@ -28,7 +28,11 @@ it("offers the IRS rate for a trip's date, until the seller types her own", asyn
   await fill('Cents per mile', '50');
   await fill('Date', '5/1/2025');
   await tap('Save');
-  expect(app.callsTo('addLedgerEntry')[0].body).toMatchObject({ miles: 10, amountCents: 500, date: '2025-05-01' });
+  expect(app.callsTo('addLedgerEntry')[0].body).toMatchObject({
+    miles: 10,
+    amountCents: 500,
+    date: '2025-05-01',
+  });
   await screen.findByText('May 2025');
 });
 

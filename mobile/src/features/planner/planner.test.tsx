@@ -3,7 +3,11 @@ import { openApp, screen } from '@/testing';
 
 function plantedIn(name, monthsAhead) {
   const month = format(addMonths(new Date(), monthsAhead), 'yyyy-MM');
-  return { name, note: null, windows: [{ task: 'plant_out', season: 'spring', from: `${month}-01`, to: `${month}-20` }] };
+  return {
+    name,
+    note: null,
+    windows: [{ task: 'plant_out', season: 'spring', from: `${month}-01`, to: `${month}-20` }],
+  };
 }
 
 it("lists this month's work for the user's ZIP, with what won't grow and the sources", async () => {

@@ -22,7 +22,9 @@ const ANSWERS: Record<Topic, (question: Question) => Outcome | Promise<Outcome>>
   sales: howSalesWent,
   planting: whatToPlant,
   status: whatIsListed,
-  leave: () => ({ text: "Okay, I've changed nothing. To change a listing now, say something like “mark my cucumbers sold out”." }),
+  leave: () => ({
+    text: "Okay, I've changed nothing. To change a listing now, say something like “mark my cucumbers sold out”.",
+  }),
   help: () => ({ text: `Here is what I can do:\n${ABILITIES}\nTry “mark my cucumbers sold out”.` }),
   thanks: () => ({ text: 'Any time.' }),
   other: () => ({

@@ -86,7 +86,8 @@ export function readQuantity(spoken: string, stock: Stock): Reading | undefined 
 
   const count = Number(figure) * (byTheDozen ? 12 : 1);
   const adds =
-    /\b(?:more|add|plus|another|extra|came|collected|canned|by|with|picked|baked|made|harvested|batch)\b/.test(wording) &&
-    !/\b(?:to \d|total)/.test(wording);
+    /\b(?:more|add|plus|another|extra|came|collected|canned|by|with|picked|baked|made|harvested|batch)\b/.test(
+      wording,
+    ) && !/\b(?:to \d|total)/.test(wording);
   return { value: count + (adds ? (stock.quantity ?? 0) : 0), adds };
 }

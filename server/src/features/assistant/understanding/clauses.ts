@@ -1,5 +1,5 @@
 import type { Mention } from './mentions';
-import { UNIT_WORDS } from './vocabulary';
+import { MONTH_NAMES, UNIT_WORDS } from './vocabulary';
 import { stem } from './wording';
 
 /** `hedged` covers all that does not ask for a change now: negations, plans, maybes and hearsay. */
@@ -42,7 +42,7 @@ export function clausesOf(masked: string, mentions: Mention[]): Clause[] {
   const unplaced = [...mentions];
   const clauses: Clause[] = [];
   for (let at = 0; at < parts.length; at += 2) {
-    const text = parts[at]?.trim() ?? '';
+    const text = parts[at]?.trim().replace(/^(?:so|but|then) /, '') ?? '';
     const count = text.match(/X/g)?.length ?? 0;
     if (text)
       clauses.push({ text, mentions: unplaced.splice(0, count), endsInQuestionMark: parts[at + 1] === '?' });
@@ -72,8 +72,10 @@ const NOT_NOW = anyOf(
   'almost|nearly|hardly|barely|few|by mistake|by accident|about to|close to|soon|half (?:of|the|my)|some of|most|mostly|partly|low',
   'will(?! you)|going to|gon|planning|plan to|tomorrow|tonight|later|next \\w+|after|in \\d+ \\w+',
   '(?:on|by|this|starting|come) (?:(?!today)\\w+day|weekend)',
-  'might|maybe|probably|perhaps|may be|could be|thinks?|thinking|thought|considering|hope|hoping|wish|tempted|bet',
-  'last (?:year|season|time|month|week)|usually|always|often|used to|were|was',
+  '(?:i|we) (?:\\w+ly )?(?:could|can|should|ought|would(?! (?:like|love)))|debating|possibly|eventually|someday',
+  'might|maybe|probably|perhaps|may|could be|thinks?|thinking|thought|considering|hope|hoping|wish|tempted|bet',
+  `(?:last|in|every|each) (?:year|season|time|month|week\\w*|spring|summer|fall|autumn|winter|\\w+day|20\\d\\d|${MONTH_NAMES.join('|')})`,
+  '(?:week|month|year)s? ago|usually|always|often|used to|were|was',
   'said|says|asked|asking|told|heard|wants|offered|his|her|their|store|neighbors?(?! (?:took|bought|grabbed|got|claimed))|order of',
   '(?:i|we|you) (?:have )?(?:already )?(?:marked|renewed|extended|changed|raised|lowered|dropped|updated)',
 );
@@ -92,9 +94,11 @@ const PLAIN_LEAD = new Set(
   `i we it they there that those X my our the a an of and all both every single last final whole entire one rest
    am is are has have do been get go need want would like marked listing post ad batch supply stock loaves no not longer any
    now today already finally officially totally completely fully really definitely sadly also fresh clean flat tapped
-   hens again to as them drop bit`.split(/\s+/),
+   hens again to as them drop bit another`.split(/\s+/),
 );
-const BOUGHT = anyOf('bought|took|cleaned|cleared|wiped|grabbed|claimed|snapped|came|laid|gave|brought|pulled');
+const BOUGHT = anyOf(
+  'bought|took|cleaned|cleared|wiped|grabbed|claimed|snapped|came|laid|gave|brought|pulled',
+);
 
 /**
  * Only known words may lead up to a statement's news. Any other could make it someone else's or less than
@@ -105,6 +109,10 @@ function isPlainNews(text: string): boolean {
   const isPlain = (word: string) => PLAIN_LEAD.has(word) || UNIT_WORDS.includes(stem(word));
   return !after.length || BOUGHT.test(lead) || (lead.match(/[a-zX]+/g) ?? []).every(isPlain);
 }
+
+/** A stated price must open with the seller, her goods or the price itself: "Aldi sells X for $4" is not hers. */
+const OTHERS_PRICE =
+  /^(?!(?:and |now |from now on )*(?:i|we|it|they|new|price|up|shave|let|half|(?:the |my |our )?(?:X|price))\b|[$\d]).*\$/;
 
 /** `cue` is the wording that named the change. Its own "no", as in "no more X", is not a negation. */
 export function moodOf(clause: Clause, all: Clause[], cue?: RegExp): Mood {
@@ -128,5 +136,5 @@ export function moodOf(clause: Clause, all: Clause[], cue?: RegExp): Mood {
   );
   if (isTakenBack || NEGATION.test(rest) || NOT_NOW.test(now)) return 'hedged';
   if (isRequest) return 'request';
-  return isPlainNews(clause.text) ? 'statement' : 'hedged';
+  return isPlainNews(clause.text) && !OTHERS_PRICE.test(clause.text) ? 'statement' : 'hedged';
 }

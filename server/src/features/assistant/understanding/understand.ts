@@ -31,7 +31,9 @@ const SUPPORT: Record<ChangeKind, RegExp> = {
   sold_out: anyOf(
     'out|gone|last|all|every|entire|whole|none|nothing|0|sold|taken|claimed|spoken|finished|end|empty|up|rest',
   ),
-  restock: anyOf('more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|came in|have \\d+'),
+  restock: anyOf(
+    'more|back|again|batch|stock|available|extra|another|supply|add|sale|ready now|came in|have \\d+',
+  ),
   renew: anyOf(
     'longer|more|another|again|bump|refresh|keep|stay|reset|expir\\w+|lapsed|days|month|clock|back',
   ),
@@ -65,11 +67,16 @@ function goodsOf(clause: Clause, all: Clause[]): Mention[] {
 
 /** A clause that gives the figure for a change named in another: "collected 5 dozen X, put them back". */
 const GIVES_FIGURE: Partial<Record<ChangeKind, RegExp>> = {
-  restock: /^(?:(?:i |we )?(?:now )?(?:have |got |picked |baked |made |collected |harvested |canned |found )+(?:another )?)?\d+(?: \w+){0,4}$/,
+  restock:
+    /^(?:(?:i |we )?(?:now )?(?:have |got |picked |baked |made |collected |harvested |canned |found )+(?:another )?)?\d+(?: \w+){0,4}$/,
   set_price: /^(?:make it |say |let us say )?\$?[\d.,]*\d(?: (?:a|per) \w+| each)?$/,
 };
 
-function withFigure({ clause, kind }: { clause: Clause; kind: ChangeKind }, all: Clause[], meant: Mention[]): string {
+function withFigure(
+  { clause, kind }: { clause: Clause; kind: ChangeKind },
+  all: Clause[],
+  meant: Mention[],
+): string {
   if (/\d/.test(clause.text)) return clause.text;
   const givers = all.filter(
     (other) =>
