@@ -14,6 +14,8 @@ export function notify(message: string, { tone = 'success', detail, onPress }: N
     description: detail,
     type: tone,
     onPress,
+    // When animated, the library erases a notice that comes while the one before is sliding away.
+    animated: false,
     duration: tone === 'success' ? 2500 : 5000,
   });
   AccessibilityInfo.announceForAccessibility(message);
