@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { pageFrom, readCursor } from '../../platform/db/cursor';
 import type { Work } from '../../platform/work';
 import { users } from '../accounts';
-import { listingColumns, listings, permitExpired, permits, statusAt } from '../listings';
+import { listingColumns, listings, statusAt } from '../listings';
 import { media } from '../media';
 import { caseById, record } from './case-log';
-import { alreadyRemoved, contentOf, presentState, type Content } from './content';
+import { alreadyRemoved, contentOf, permitsOn, presentState, type Content } from './content';
 import { outcomesFor } from './outcomes';
 import { personWithHistory, staffDecisions, staffReports } from './people';
 import { BY_URGENCY, caseSummaries, caseSummary, type Summary } from './queue';
@@ -110,10 +110,7 @@ export async function caseFile(work: Work, moderator: Neighbor, id: string) {
   const filed = await staffReports(work, eq(reports.caseId, id));
   const accusedIds = filed.filter(({ status }) => status === 'open').map(({ accusedId }) => accusedId);
   const peopleIds = [...new Set([row.ownerId, ...accusedIds])].filter((userId) => userId !== null);
-  const ownPermits = await db
-    .select()
-    .from(permits)
-    .where(inArray(permits.id, content.listing?.permitIds ?? []));
+  const ownPermits = await permitsOn(work, content.listing);
   const notes = await db
     .select()
     .from(caseLog)
@@ -131,7 +128,7 @@ export async function caseFile(work: Work, moderator: Neighbor, id: string) {
       ...(current?.photos ?? []),
       ...ownPermits.map(({ fileKey }) => fileKey),
     ]),
-    permits: ownPermits.map((permit) => ({ ...permit, expired: permitExpired(permit, now) })),
+    permits: ownPermits,
     reports: filed,
     people: await Promise.all(peopleIds.map((userId) => personWithHistory(work, userId))),
     links: row.ownerId ? await linkedAccounts(work, moderator.id, row.ownerId) : [],

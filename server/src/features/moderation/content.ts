@@ -1,7 +1,15 @@
 import type { Evidence } from '@market/contract';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Work } from '../../platform/work';
-import { listingColumns, listings, statusAt, stepListing, type ListingRow } from '../listings';
+import {
+  listingColumns,
+  listings,
+  permitExpired,
+  permits,
+  statusAt,
+  stepListing,
+  type ListingRow,
+} from '../listings';
 import {
   approveMarketWords,
   lockMarket,
@@ -36,6 +44,14 @@ export async function contentOf({ db }: Work, { targetType, targetId }: Target, 
 
 export const alreadyRemoved = ({ listing, market }: Content) =>
   listing?.status === 'removed' || Boolean(market?.removedWords);
+
+export async function permitsOn({ db, now }: Work, listing: ListingRow | undefined) {
+  const attached = await db
+    .select()
+    .from(permits)
+    .where(inArray(permits.id, listing?.permitIds ?? []));
+  return attached.map((permit) => ({ ...permit, expired: permitExpired(permit, now) }));
+}
 
 /** A listing, Market or user as it stands now, or null when it is gone. */
 export async function presentState(
@@ -91,9 +107,15 @@ export async function restore(
 ) {
   if (listing && taken.listing?.contentVersion === listing.contentVersion) {
     const { status, statusReason } = taken.listing;
-    const waits = status === 'pending_review' && !publish;
+    // The sweep of expired permits passes over a listing that is down.
+    const wasLive = status !== 'pending_review' && status !== 'rejected';
+    const lapsed = wasLive && (await permitsOn(work, listing)).some(({ expired }) => expired);
+    const waits = lapsed || (status === 'pending_review' && !publish);
     const kind = waits ? 'recall' : status === 'rejected' ? 'reject' : 'approve';
-    await stepListing(work, listing.id, { kind, reason: statusReason ?? '' });
+    await stepListing(work, listing.id, {
+      kind,
+      reason: lapsed ? 'Its permit has expired.' : (statusReason ?? ''),
+    });
   } else if (market && taken.market?.wordsVersion === market.wordsVersion) {
     await work.db.update(markets).set(taken.market).where(eq(markets.id, market.id));
     if (publish) await approveMarketWords(work, market.id);

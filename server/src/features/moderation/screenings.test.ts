@@ -102,3 +102,16 @@ test("one seller's batch is decided together, or not at all", async () => {
   await approve(file, ...file.batch);
   expect([await statusFor(other, first), await statusFor(other, second)]).toEqual(['active', 'active']);
 });
+
+test('a listing whose permit expired while it was removed is restored to review', async () => {
+  const [seller] = await neighbors('Sam');
+  const form = { categoryId: 'eggs', expiresOn: town.now().toISOString().slice(0, 10) };
+  const permit = await seller.call(api.uploadPermit, { file: await plainPhoto(), form });
+  const eggs = await seller.post({ ...EGGS, permitIds: [permit.id] });
+  await decideOn(dana, eggs, 'approve');
+  await dana.call(api.openCase, { body: { targetType: 'listing', targetId: eggs.id } });
+  const removal = await decideOn(dana, eggs, 'remove');
+  town.advance({ days: 2 });
+  await town.sweep();
+  expect((await reverse(dana, removal)).screening.flag).toBe('Its permit has expired.');
+});
