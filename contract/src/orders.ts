@@ -90,6 +90,9 @@ export const DeliveryFields = z.object({
 });
 export type DeliveryFields = z.infer<typeof DeliveryFields>;
 
+export const addressWithZip = (address: string, zip: string) =>
+  address.endsWith(zip) ? address : `${address}, ${zip}`;
+
 export const OrderFields = z.object({
   marketId: Id,
   lines: z

@@ -12,9 +12,9 @@ export const asDelivery = (to = milesNorth(1, MADISON), address = '12 Elm St') =
   delivery: { address, zip: to.zip, lat: to.lat, lng: to.lng },
 });
 
-/** An order of one of this listing, for the next opening but one of a spot that `signUp` made. */
-export function orderBody({ id, marketId, timeZone = 'America/Chicago' }, more = {}, now = new Date()) {
-  const [, window] = nextPickupWindows({ hours: EVERY_DAY, timeZone }, now, 2);
+/** An order of one of this listing, for the next opening but one of a spot that `signUp` made in Madison. */
+export function orderBody({ id, marketId }, more = {}, now = new Date()) {
+  const [, window] = nextPickupWindows({ hours: EVERY_DAY, timeZone: 'America/Chicago' }, now, 2);
   return { marketId, lines: [{ listingId: id, qty: 1 }], ...asPickup(window), ...more };
 }
 
@@ -25,3 +25,12 @@ export const offerDelivery = (seller, terms = {}) =>
   seller.call(api.updateOwnMarket, {
     body: { deliveryEnabled: true, deliveryRadiusMi: 5, deliveryFeeCents: 300, ...terms },
   });
+
+export const bundle = (seller, listings, priceCents = 600) =>
+  seller.call(api.createBasket, {
+    body: { title: 'Soup basket', priceCents, listingIds: listings.map(({ id }) => id) },
+  });
+
+/** What is left of each of these listings, as their owner reads it. */
+export const stockOf = (seller, ...listings) =>
+  Promise.all(listings.map(async ({ id }) => (await seller.call(api.getListing, { params: { id } })).quantity));

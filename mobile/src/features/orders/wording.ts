@@ -1,4 +1,4 @@
-import { showPickupWindow, type CancelCause, type Order, type OrderStatus } from '@market/contract';
+import { addressWithZip, showPickupWindow, type CancelCause, type Order, type OrderStatus } from '@market/contract';
 import type { IconName, Tint } from '@/ui';
 
 export const NO_HOURS = 'Agree on a time in chat';
@@ -40,7 +40,7 @@ export function orderOutlook(order: Order) {
       `Accepting takes these from your stock and opens a chat with ${other}.`,
     ],
     accepted: [
-      `Pay ${other} directly. The chat shows how.`,
+      `You pay ${other} directly. Arrange the rest in the chat.`,
       `Once it is ${handover}, complete it to enter the sale in your Notebook.`,
     ],
     declined: [`${other} declined this order.`, 'You declined this order.'],
@@ -51,9 +51,9 @@ export function orderOutlook(order: Order) {
 }
 
 export function handoverFacts(order: Order, now: Date): { icon: IconName; text: string }[] {
-  const { pickupWindowStart: start, pickupWindowEnd: end, timeZone, deliveryZip, spotLabel } = order;
+  const { pickupWindowStart: start, pickupWindowEnd: end, timeZone, deliveryAddress, deliveryZip, spotLabel } = order;
   if (order.mode === 'delivery') {
-    const place = [order.deliveryAddress, deliveryZip].filter(Boolean).join(', ');
+    const place = deliveryAddress && deliveryZip ? addressWithZip(deliveryAddress, deliveryZip) : deliveryZip;
     const text = place ? `Delivery to ${place} · about ${order.deliveryDistanceMi} mi` : 'Delivery';
     return [{ icon: 'bicycle-outline', text }];
   }

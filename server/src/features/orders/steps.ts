@@ -1,4 +1,4 @@
-import { showOrderLines, type OrderStatus } from '@market/contract';
+import { addressWithZip, showOrderLines, type OrderStatus } from '@market/contract';
 import { and, eq } from 'drizzle-orm';
 import { conflict, forbidden } from '../../platform/http/refusals';
 import type { Trader, Work } from '../../platform/work';
@@ -43,9 +43,7 @@ async function openConversation(work: Work, order: OrderRow, sellerId: string, b
     spotId: order.mode === 'pickup' ? spotId : null,
   });
   if (deliveryAddress && deliveryZip) {
-    const text = deliveryAddress.endsWith(deliveryZip)
-      ? deliveryAddress
-      : `${deliveryAddress}, ${deliveryZip}`;
+    const text = addressWithZip(deliveryAddress, deliveryZip);
     await postMessage(work, { threadId, senderId: buyerId, kind: 'address', text });
   }
   return threadId;

@@ -1,5 +1,5 @@
 import type { Market } from '@market/contract';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ListingCover } from '@/features/listings';
 import { Stepper, Text } from '@/ui';
 import { unitPrice } from '../components/Receipt';
@@ -14,6 +14,7 @@ interface Props {
 
 export function OfferRow({ offer, chosen, market, onChange }: Props) {
   const [cover] = offer.listings;
+  const roomy = useWindowDimensions().width >= 360;
   const stock = offer.listingId && cover?.quantity ? ` · ${cover.quantity} left` : '';
   const spot = market.spots.find(({ id }) => id === offer.spotId);
   const note = atOtherSpot(offer, chosen)
@@ -21,7 +22,7 @@ export function OfferRow({ offer, chosen, market, onChange }: Props) {
     : offer.contents.join(', ');
   return (
     <View className="flex-row items-center gap-3">
-      {cover && <ListingCover listing={cover} className="h-12 w-12 rounded-md" />}
+      {cover && roomy && <ListingCover listing={cover} className="h-12 w-12 rounded-md" />}
       <View className="flex-1">
         <Text strong variant="callout" numberOfLines={2}>
           {offer.title}

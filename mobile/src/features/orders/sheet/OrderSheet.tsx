@@ -19,7 +19,7 @@ export function OrderSheet({ source, onClose }: { source: OrderSource; onClose: 
   const chosen = offers
     .map((offer) => ({ ...offer, qty: edits[offer.id] ?? Number(offer.id === openedFrom) }))
     .filter(({ qty }) => qty > 0);
-  const checkout = useCheckout({ marketId: source.marketId, market: market.data, drops, chosen }, onClose);
+  const checkout = useCheckout({ source, market: market.data, drops, chosen }, onClose);
   const { form, totals } = checkout;
   const checkingOut = continued && chosen.length > 0;
   const typedAddress = form.formState.isDirty && Boolean(form.getValues('delivery.address'));

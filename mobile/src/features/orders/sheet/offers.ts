@@ -73,7 +73,7 @@ export interface WindowChoice extends Choice<string> {
 export const holdsAll = (drop: Drop, listingIds: string[]) =>
   listingIds.every((id) => drop.listingIds.includes(id));
 
-/** The Drops given, then the spot's next openings. A spot with no hours leaves the time to the chat. */
+/** These Drops and the spot's next openings, soonest first. A spot with no hours leaves the time to the chat. */
 export function windowChoices(spot: PickupSpot, drops: Drop[], now: Date, count: number): WindowChoice[] {
   const show = (start: string, end: string) => showPickupWindow({ start, end, timeZone: spot.timeZone }, now);
   const ofDrops = drops
@@ -90,5 +90,5 @@ export function windowChoices(spot: PickupSpot, drops: Drop[], now: Date, count:
     const [start, end] = [window.start.toISOString(), window.end.toISOString()];
     return { value: start, label: show(start, end), start, end };
   });
-  return [...ofDrops, ...openings];
+  return [...ofDrops, ...openings].sort((a, b) => a.start.localeCompare(b.start));
 }

@@ -7,20 +7,21 @@ import { useMinute } from '@/features/markets';
 import { cacheOrder, ORDER_READS } from '../reads';
 import { useDeliveryForm } from './DeliveryForm';
 import { holdsAll, windowChoices, type ChosenOffer } from './offers';
+import type { OrderSource } from './use-offers';
 
 const WINDOWS_AT_A_TIME = 4;
 
 interface Cart {
-  marketId: string;
+  source: OrderSource;
   market: Market | undefined;
   drops: Drop[];
   chosen: ChosenOffer[];
 }
 
-function usePickup({ market, drops, chosen }: Cart) {
+function usePickup({ source, market, drops, chosen }: Cart) {
   const now = useMinute();
   const [count, setCount] = useState(WINDOWS_AT_A_TIME);
-  const [value, choose] = useState<string>();
+  const [value, choose] = useState(source.dropId);
   const spot = market?.spots.find(({ id }) => id === chosen[0]?.spotId);
   const goods = chosen.flatMap(({ listingIds }) => listingIds);
   const ownDrops = drops.filter((drop) => holdsAll(drop, goods));
@@ -36,7 +37,7 @@ function usePickup({ market, drops, chosen }: Cart) {
 
 /** How the order changes hands, what it comes to, and its sending. */
 export function useCheckout(cart: Cart, onSent: () => void) {
-  const { marketId, market, chosen } = cart;
+  const { source, market, chosen } = cart;
   const [wantedMode, setMode] = useState<OrderMode>('pickup');
   const mode = market?.deliveryEnabled ? wantedMode : 'pickup';
   const pickup = usePickup(cart);
@@ -57,7 +58,7 @@ export function useCheckout(cart: Cart, onSent: () => void) {
 
   function place(handover: Partial<OrderFields>) {
     const lines = chosen.map(({ listingId, basketId, qty }) => ({ listingId, basketId, qty }));
-    const body = { marketId, lines, mode, expectedTotalCents: totals.totalCents, ...handover };
+    const body = { marketId: source.marketId, lines, mode, expectedTotalCents: totals.totalCents, ...handover };
     return ordering.mutateAsync({ body });
   }
 

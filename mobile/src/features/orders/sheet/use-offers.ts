@@ -1,7 +1,7 @@
 import { api, type Listing } from '@market/contract';
 import { useApiPages, useApiQuery } from '@/api';
 import { blockingProblem } from '@/ui';
-import { basketOffer, holdsAll, listingOffer } from './offers';
+import { basketOffer, holdsAll, listingOffer, type Offer } from './offers';
 
 /** What the sheet was opened from. */
 export interface OrderSource {
@@ -33,9 +33,7 @@ export function useOffers({ marketId, listing, dropId, basketId }: OrderSource) 
       )
       .map(basketOffer),
   ];
-  const leads = ({ id }: { id: string }) => Number([listing?.id, basketId, dropId].includes(id));
-  const leadFirst = <Item extends { id: string }>(items: Item[]) =>
-    [...items].sort((a, b) => leads(b) - leads(a));
+  const leads = ({ id }: Offer) => Number(id === (listing?.id ?? basketId));
 
   return {
     market: {
@@ -44,8 +42,8 @@ export function useOffers({ marketId, listing, dropId, basketId }: OrderSource) 
       isPaused: false,
       refetch: () => Promise.all(reads.map((read) => read.refetch())),
     },
-    offers: leadFirst(offers),
-    drops: leadFirst(allDrops),
+    offers: offers.sort((a, b) => leads(b) - leads(a)),
+    drops: allDrops,
     more:
       !dropId && shelf.hasNextPage
         ? { busy: shelf.isFetchingNextPage, onPress: () => shelf.fetchNextPage() }
