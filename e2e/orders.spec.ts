@@ -37,8 +37,11 @@ test('check 8: with delivery of 5 mi for $3, an address 7 mi away is refused and
   await press(page, 'Send order');
 
   await expect(page).toHaveURL(/\/orders\//);
-  for (const name of ['Items: $8', 'Delivery fee: $3', 'Total: $11']) await expect(amount(page, name)).toBeVisible();
-  expect(await itemsOf(ana, api.listIncomingOrders)).toMatchObject([{ totalCents: 1100, deliveryDistanceMi: 4 }]);
+  for (const name of ['Items: $8', 'Delivery fee: $3', 'Total: $11'])
+    await expect(amount(page, name)).toBeVisible();
+  expect(await itemsOf(ana, api.listIncomingOrders)).toMatchObject([
+    { totalCents: 1100, deliveryDistanceMi: 4 },
+  ]);
 });
 
 test('a pickup order goes from a browser in another zone, live, to the seller’s Notebook', async ({
@@ -57,7 +60,10 @@ test('a pickup order goes from a browser in another zone, live, to the seller’
   await press(bens, 'Order this Basket');
   await press(bens, 'More Kale');
   await press(bens, 'Continue');
-  await bens.getByRole('radio', { name: /9 AM – 5 PM/ }).nth(2).click();
+  await bens
+    .getByRole('radio', { name: /9 AM – 5 PM/ })
+    .nth(2)
+    .click();
   await press(bens, 'Send order');
   await expect(bens.getByText('Nothing is reserved until Ana accepts.', { exact: true })).toBeVisible();
   const [{ pickupWindowStart }] = await itemsOf(ben, api.listOrders);

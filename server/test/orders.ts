@@ -33,4 +33,6 @@ export const bundle = (seller, listings, priceCents = 600) =>
 
 /** What is left of each of these listings, as their owner reads it. */
 export const stockOf = (seller, ...listings) =>
-  Promise.all(listings.map(async ({ id }) => (await seller.call(api.getListing, { params: { id } })).quantity));
+  Promise.all(
+    listings.map(async ({ id }) => (await seller.call(api.getListing, { params: { id } })).quantity),
+  );

@@ -1,8 +1,11 @@
 import type { Point } from '@market/contract';
 import * as Location from 'expo-location';
 
+// On the web, expo-location otherwise takes the browser's last position, however old.
+const FRESH_FIX = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+
 async function currentPoint(): Promise<Point> {
-  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  const { coords } = await Location.getCurrentPositionAsync(FRESH_FIX);
   return { lat: coords.latitude, lng: coords.longitude };
 }
 

@@ -1,4 +1,10 @@
-import { addressWithZip, showPickupWindow, type CancelCause, type Order, type OrderStatus } from '@market/contract';
+import {
+  addressWithZip,
+  showPickupWindow,
+  type CancelCause,
+  type Order,
+  type OrderStatus,
+} from '@market/contract';
 import type { IconName, Tint } from '@/ui';
 
 export const NO_HOURS = 'Agree on a time in chat';
@@ -51,7 +57,14 @@ export function orderOutlook(order: Order) {
 }
 
 export function handoverFacts(order: Order, now: Date): { icon: IconName; text: string }[] {
-  const { pickupWindowStart: start, pickupWindowEnd: end, timeZone, deliveryAddress, deliveryZip, spotLabel } = order;
+  const {
+    pickupWindowStart: start,
+    pickupWindowEnd: end,
+    timeZone,
+    deliveryAddress,
+    deliveryZip,
+    spotLabel,
+  } = order;
   if (order.mode === 'delivery') {
     const place = deliveryAddress && deliveryZip ? addressWithZip(deliveryAddress, deliveryZip) : deliveryZip;
     const text = place ? `Delivery to ${place} · about ${order.deliveryDistanceMi} mi` : 'Delivery';

@@ -17,7 +17,13 @@ async function stall(at = MADISON) {
   const [seller, buyer] = [await town.signUp({ at }), await town.signUp({ at })];
   const listing = await seller.post();
   const attempt = (more) => buyer.attempt(api.createOrder, { body: orderBody(listing, more, town.now()) });
-  return { seller, buyer, listing, attempt, refusal: async (more) => (await attempt(more)).body.error?.message };
+  return {
+    seller,
+    buyer,
+    listing,
+    attempt,
+    refusal: async (more) => (await attempt(more)).body.error?.message,
+  };
 }
 
 beforeEach(() => town.setNow('2027-06-01T07:00-05:00'));
@@ -34,9 +40,14 @@ describe('pickup', () => {
     const offered = nextPickupWindows(await seller.spot(), town.now(), 2);
     expect(offered.map(({ start }) => start)).toEqual([new Date(saturday), new Date(sunday)]);
 
-    const { pickupWindowStart: start, pickupWindowEnd: end, timeZone } = (await attempt(asPickup(offered[1]))).body;
+    const {
+      pickupWindowStart: start,
+      pickupWindowEnd: end,
+      timeZone,
+    } = (await attempt(asPickup(offered[1]))).body;
     expect(showPickupWindow({ start, end, timeZone }, town.now())).toBe(`Tomorrow, 9 AM – 5 PM ${zone}`);
-    for (const slip of [-1, 1]) expect(await refusal(hoursFrom(addHours(sunday, slip), 8))).toMatch(/outside/);
+    for (const slip of [-1, 1])
+      expect(await refusal(hoursFrom(addHours(sunday, slip), 8))).toMatch(/outside/);
   });
 
   test('a window is needed where the spot has hours, and must be ahead and run forward', async () => {
@@ -60,8 +71,10 @@ describe('pickup', () => {
     expect(await refusal({ ...hoursFrom(startsAt), lines: mixed })).toMatch(/outside/);
 
     const orders = [];
-    for (const window of [hoursFrom(startsAt), hoursFrom(startsAt, 2), {}]) orders.push((await attempt(window)).body);
-    const causes = () => Promise.all(orders.map(async (one) => (await buyer.call(api.getOrder, on(one))).cancelCause));
+    for (const window of [hoursFrom(startsAt), hoursFrom(startsAt, 2), {}])
+      orders.push((await attempt(window)).body);
+    const causes = () =>
+      Promise.all(orders.map(async (one) => (await buyer.call(api.getOrder, on(one))).cancelCause));
     await seller.call(api.updateDrop, { ...on(drop), body: { endsAt: addHours(startsAt, 1) } });
     expect(await causes()).toEqual([null, 'drop_changed', null]);
     await seller.call(api.cancelDrop, on(drop));
@@ -81,7 +94,9 @@ describe('pickup', () => {
     expect(await buyer.call(api.getOrder, on(late))).toMatchObject({ cancelCause: 'window_passed' });
     expect(await buyer.call(api.getOrder, on(promised))).toMatchObject({ status: 'accepted' });
     for (const person of [seller, buyer])
-      expect((await itemsOf(person, api.listUpdates))[0].title).toMatch(/lapsed when its pickup window passed/);
+      expect((await itemsOf(person, api.listUpdates))[0].title).toMatch(
+        /lapsed when its pickup window passed/,
+      );
   });
 });
 
@@ -92,7 +107,9 @@ describe('delivery', () => {
     await offerDelivery(seller);
     expect(await refusal({ mode: 'delivery' })).toBe('Enter the delivery address');
     expect(await refusal(asDelivery(milesNorth(7)))).toMatch(/outside this Market’s 5 mi delivery radius/);
-    expect(await refusal(asDelivery({ zip: '48226', lat: 42.3, lng: -83.02 }))).toMatch(/outside the United States/);
+    expect(await refusal(asDelivery({ zip: '48226', lat: 42.3, lng: -83.02 }))).toMatch(
+      /outside the United States/,
+    );
     expect(await refusal(asDelivery({ zip: '00000' }))).toMatch(/not a US ZIP/);
     expect((await attempt(asDelivery({ zip: ' 53703-1234 ' }))).body.deliveryZip).toBe('53703');
     expect((await attempt(asDelivery(milesNorth(4)))).body).toMatchObject({
@@ -118,9 +135,14 @@ describe('delivery', () => {
     const prober = await town.signUp();
     async function probe({ listing, attempt }, at) {
       const { marketId } = listing;
-      const within = async (radiusMi) => (await prober.browse({ marketId, radiusMi })).map((one) => one.distanceMi);
+      const within = async (radiusMi) =>
+        (await prober.browse({ marketId, radiusMi })).map((one) => one.distanceMi);
       const { status, body } = await attempt(asDelivery(at));
-      return { status, told: body.error?.message ?? body.deliveryDistanceMi, found: [await within(5), await within(undefined)] };
+      return {
+        status,
+        told: body.error?.message ?? body.deliveryDistanceMi,
+        found: [await within(5), await within(undefined)],
+      };
     }
     const statuses = new Set();
     for (const miles of [-5.3, -4.7, 4.5, 4.9, 5.3, 5.7]) {
@@ -137,7 +159,8 @@ describe('delivery', () => {
     const { seller, attempt } = await stall();
     await offerDelivery(seller, { deliveryRadiusMi: 4.84 });
     const outcomes = [];
-    for (const lat of [43.1451, 43.1549]) outcomes.push((await attempt(asDelivery({ ...MADISON, lat }))).status);
+    for (const lat of [43.1451, 43.1549])
+      outcomes.push((await attempt(asDelivery({ ...MADISON, lat }))).status);
     expect(outcomes[1]).toBe(outcomes[0]);
   });
 });

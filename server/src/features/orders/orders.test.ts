@@ -93,8 +93,13 @@ describe('answering', () => {
     await ana.call(api.acceptOrder, on(sent));
 
     expect(await stockOf(ana, kale, leeks)).toEqual([2, null]);
-    expect(await ben.call(api.getThread, on({ id: threadId }))).toMatchObject({ sourceId: id, paymentHandles });
-    await expect.poll(() => socket.heard).toContainEqual(['order.updated', { id, status: 'accepted', threadId }]);
+    expect(await ben.call(api.getThread, on({ id: threadId }))).toMatchObject({
+      sourceId: id,
+      paymentHandles,
+    });
+    await expect
+      .poll(() => socket.heard)
+      .toContainEqual(['order.updated', { id, status: 'accepted', threadId }]);
     socket.close();
   });
 
@@ -166,8 +171,14 @@ describe('ending', () => {
   const suspend = async ({ id }) => decideOn(await town.moderator(), 'user', id, 'suspend');
 
   test.each([
-    ['the buyer canceling', ({ ben }, orders) => Promise.all(orders.map((one) => ben.call(api.cancelOrder, on(one))))],
-    ['the seller canceling', ({ ana }, orders) => Promise.all(orders.map((one) => ana.call(api.cancelOrder, on(one))))],
+    [
+      'the buyer canceling',
+      ({ ben }, orders) => Promise.all(orders.map((one) => ben.call(api.cancelOrder, on(one)))),
+    ],
+    [
+      'the seller canceling',
+      ({ ana }, orders) => Promise.all(orders.map((one) => ana.call(api.cancelOrder, on(one)))),
+    ],
     ['a block by the buyer', ({ ana, ben }) => block(ben, ana)],
     ['a block by the seller', ({ ana, ben }) => block(ana, ben)],
     ['the buyer’s suspension', ({ ben }) => suspend(ben)],
@@ -182,7 +193,8 @@ describe('ending', () => {
     await ana.call(api.deleteBasket, on(basket));
 
     await end(cast, orders);
-    for (const one of orders) expect(await ana.call(api.cancelOrder, on(one))).toMatchObject({ status: 'cancelled' });
+    for (const one of orders)
+      expect(await ana.call(api.cancelOrder, on(one))).toMatchObject({ status: 'cancelled' });
     expect(await stockOf(ana, kale, leeks)).toEqual([13, 7]);
   });
 
@@ -252,6 +264,8 @@ describe('ending', () => {
       expect(await outcomeOf(person, api.createOrder, { body: orderBody(theirs) })).toBe('404 not_found');
       expect(await itemsOf(person, api.listIncomingOrders)).toEqual([]);
     }
-    expect(await itemsOf(ben, api.listOrders)).toMatchObject([{ status: 'cancelled', cancelCause: 'seller' }]);
+    expect(await itemsOf(ben, api.listOrders)).toMatchObject([
+      { status: 'cancelled', cancelCause: 'seller' },
+    ]);
   });
 });

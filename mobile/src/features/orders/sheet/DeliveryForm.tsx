@@ -24,7 +24,8 @@ export function DeliveryForm({ form, market }: { form: ReturnType<typeof useDeli
         control={control}
         name="delivery.address"
         label="Delivery address"
-        hint="Put the pin below on this address." autoComplete="street-address"
+        hint="Put the pin below on this address."
+        autoComplete="street-address"
       />
       <TextField
         control={control}

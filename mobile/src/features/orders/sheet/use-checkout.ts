@@ -58,7 +58,13 @@ export function useCheckout(cart: Cart, onSent: () => void) {
 
   function place(handover: Partial<OrderFields>) {
     const lines = chosen.map(({ listingId, basketId, qty }) => ({ listingId, basketId, qty }));
-    const body = { marketId: source.marketId, lines, mode, expectedTotalCents: totals.totalCents, ...handover };
+    const body = {
+      marketId: source.marketId,
+      lines,
+      mode,
+      expectedTotalCents: totals.totalCents,
+      ...handover,
+    };
     return ordering.mutateAsync({ body });
   }
 
