@@ -17,13 +17,14 @@ function isPlainlyReady({ card, phase, lookAlike }: PhasedCard) {
   return !unsure && !asksRestock && !asksSameRecipe && Boolean(postFrom(card).content);
 }
 
-function standing(cards: PhasedCard[], ready: number) {
+function standing(cards: PhasedCard[]) {
   const count = (...phases: Phase[]) => cards.filter(({ phase }) => phases.includes(phase)).length;
   const working = count('working');
   const total = working + count('open', 'parked', 'failed', 'list');
   if (working > 0)
     return { text: `${total - working} of ${total} drafted`, fraction: (total - working) / total };
 
+  const ready = cards.filter((card) => card.phase === 'open' && isPlainlyReady(card)).length;
   const parts = [
     ready && `${ready} ready`,
     total - ready && `${total - ready} to check`,
@@ -37,7 +38,7 @@ function standing(cards: PhasedCard[], ready: number) {
 export function BatchBar({ cards }: { cards: PhasedCard[] }) {
   const { tick, clearFinished } = useBatchActions();
   const ready = cards.filter(isPlainlyReady).map(({ card }) => card);
-  const { text, fraction } = standing(cards, ready.length);
+  const { text, fraction } = standing(cards);
   const open = cards.filter(({ phase }) => isEditable(phase));
   const selectable = open.length > 1 && ready.some(({ ticked }) => !ticked);
 

@@ -47,13 +47,16 @@ function WaitingPost({ post }: { post: Post }) {
       </View>
       {parked && (
         <View className="flex-row gap-2">
-          <Button
-            small
-            variant="secondary"
-            label="Try again"
-            className="flex-1"
-            onPress={() => requeuePost(accountId, id)}
-          />
+          {/* A card may have been edited since, so it is published again from there. */}
+          {!draftId && (
+            <Button
+              small
+              variant="secondary"
+              label="Try again"
+              className="flex-1"
+              onPress={() => requeuePost(accountId, id)}
+            />
+          )}
           <Button
             small
             label="Fix"
