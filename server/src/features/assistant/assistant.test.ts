@@ -1,9 +1,10 @@
 import { api } from '@market/contract';
 import { describe, expect, it } from 'vitest';
 import { milesNorth } from '../../../test/client';
+import { fixedDrafts } from '../../../test/fixed-drafts';
 import { useTestApp } from '../../../test/test-app';
 
-const town = useTestApp();
+const town = useTestApp({ standIns: [fixedDrafts] });
 
 const say = (person, text, more = {}) => person.call(api.askAssistant, { body: { text, ...more } });
 const confirm = (person, { id }) => person.attempt(api.confirmAction, { params: { id } });
@@ -77,6 +78,13 @@ describe('a proposed action', () => {
     town.advance({ hours: 25 });
     expect((await confirm(seller, action)).status).toBe(404);
   });
+});
+
+it('drafts from a picture, and publishes nothing', async () => {
+  const seller = await town.signUp();
+  const { drafts, action } = await say(seller, 'sell these', { photoKeys: [await seller.upload()] });
+  expect([drafts, action]).toMatchObject([[{ status: 'open' }], undefined]);
+  expect((await seller.call(api.listOwnListings)).items).toEqual([]);
 });
 
 it("refuses to draft from another user's picture", async () => {

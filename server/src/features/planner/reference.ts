@@ -13,7 +13,7 @@ function readTable<Row>(name: string, row: z.ZodType<Row>): Row[] {
     skip_records_with_empty_values: true,
     skip_empty_lines: true,
   });
-  const table = z.array(row).safeParse(rows);
+  const table = z.array(row).min(1, 'It has no rows').safeParse(rows);
   if (!table.success) throw new Error(`data/planner/${name} is wrong:\n${z.prettifyError(table.error)}`);
   return table.data;
 }
