@@ -1,16 +1,12 @@
 import { api, CLAIM_LIMITS, type ClaimRequest, type ClaimTray } from '@market/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useApiMutation, useApiPages, useApiQuery } from '@/api';
-import { ChipGroup, EmptyView, PagedList, Screen, Segments, Toggle } from '@/ui';
+import { ChipGroup, EmptyView, PagedList, Toggle } from '@/ui';
 import { CLAIM_READS } from '../wording';
 import { ClaimCard } from './ClaimCard';
-
-const VIEWS = [
-  { value: 'received', label: 'Received' },
-  { value: 'sent', label: 'Sent' },
-];
+import { SentAndReceived } from './SentAndReceived';
 
 const EMPTY_TRAYS: Record<ClaimTray, { title: string; message: string }> = {
   waiting: {
@@ -26,22 +22,9 @@ const EMPTY_TRAYS: Record<ClaimTray, { title: string; message: string }> = {
 
 const asCard = (claim: ClaimRequest) => <ClaimCard key={claim.id} claim={claim} />;
 
-export function RequestsPage() {
-  const received = useLocalSearchParams<{ view?: string }>().view === 'received';
-  return (
-    <Screen title="Requests" back="/market" scroll={false}>
-      <View className="px-4 pb-2">
-        <Segments
-          label="Requests"
-          options={VIEWS}
-          value={received ? 'received' : 'sent'}
-          onChange={(view) => router.setParams({ view })}
-        />
-      </View>
-      {received ? <Received /> : <Sent />}
-    </Screen>
-  );
-}
+export const RequestsPage = () => (
+  <SentAndReceived title="Requests" sent={<Sent />} received={<Received />} />
+);
 
 function Sent() {
   return (

@@ -2,13 +2,9 @@ import { api, ORDER_TRAYS, type Order, type OrderTray } from '@market/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useApiPages } from '@/api';
-import { ChipGroup, EmptyView, PagedList, Screen, Segments } from '@/ui';
+import { SentAndReceived } from '@/features/claims';
+import { ChipGroup, EmptyView, PagedList } from '@/ui';
 import { OrderCard } from './OrderCard';
-
-const VIEWS = [
-  { value: 'received', label: 'Received' },
-  { value: 'sent', label: 'Sent' },
-];
 
 const TRAYS: Record<OrderTray, { label: string; title: string; message: string }> = {
   waiting: {
@@ -30,23 +26,7 @@ const TRAYS: Record<OrderTray, { label: string; title: string; message: string }
 
 const asCard = (order: Order) => <OrderCard order={order} />;
 
-export function OrdersPage() {
-  const { view, tray } = useLocalSearchParams<{ view?: string; tray?: string }>();
-  const received = view === 'received';
-  return (
-    <Screen title="Orders" back="/market" scroll={false}>
-      <View className="px-4 pb-2">
-        <Segments
-          label="Orders"
-          options={VIEWS}
-          value={received ? 'received' : 'sent'}
-          onChange={(chosen) => router.setParams({ view: chosen })}
-        />
-      </View>
-      {received ? <Received tray={ORDER_TRAYS.find((name) => name === tray) ?? 'waiting'} /> : <Sent />}
-    </Screen>
-  );
-}
+export const OrdersPage = () => <SentAndReceived title="Orders" sent={<Sent />} received={<Received />} />;
 
 function Sent() {
   return (
@@ -65,7 +45,9 @@ function Sent() {
   );
 }
 
-function Received({ tray }: { tray: OrderTray }) {
+function Received() {
+  const asked = useLocalSearchParams<{ tray?: string }>().tray;
+  const tray = ORDER_TRAYS.find((name) => name === asked) ?? 'waiting';
   const { title, message } = TRAYS[tray];
   const header = (
     <View className="pb-2">
