@@ -110,7 +110,7 @@ test('Undo brings a discarded card back with its edits, and selecting leaves out
   const app = await openAsk([aDraft()]);
   await fill('Quantity', '6');
   await tapAndWait('Discard');
-  app.keep(aDraft({ title: 'Kale', confidence: 'unsure' }));
+  app.keep(aDraft({ title: 'Kale', confidence: 'unsure', question: 'Kale or cucumbers?' }));
   await tapAndWait('Undo');
   expect(app.callsTo('restoreDraft')).toHaveLength(1);
 

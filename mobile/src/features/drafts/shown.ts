@@ -94,7 +94,8 @@ export function shownOn(card: DraftCard) {
     remembered,
     restock: Boolean(edits.restock && remembered?.canRestock),
     asksRestock: Boolean(remembered?.canRestock) && edits.restock === undefined,
-    unsure: proposal.confidence === 'unsure' && !edits.confirmed && edits.title === undefined,
+    // A draft that is unsure only of its price asks nothing: the price is blank.
+    unsure: Boolean(proposal.question) && !edits.confirmed && edits.title === undefined,
     asksSameRecipe:
       Boolean(remembered?.recipe) && (edits.sameRecipe ?? edits.ingredients ?? edits.allergens) === undefined,
     asksIngredients: hasRecipe(categoryId),

@@ -17,4 +17,6 @@ export function uploadSize({ width, height }: PhotoSize): PhotoSize {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-export const JPEG_QUALITY = 0.8;
+/** A picture that needs no shrinking is often a screenshot, whose small print suffers from compression. */
+export const jpegQuality = (original: PhotoSize) =>
+  uploadSize(original).width < original.width ? 0.8 : 0.92;

@@ -48,8 +48,8 @@ export function ItemQuestions({ card, shown, onTool, draft }: Props & { draft: A
 
   return (
     <>
-      {shown.unsure && (
-        <Question text={draft.question ?? `Is this ${draft.title.toLowerCase()}?`}>
+      {shown.unsure && draft.question && (
+        <Question text={draft.question}>
           <Chip selected label={draft.title} onPress={() => edit(card.id, { confirmed: true })} />
           {alternatives.map((item) => (
             <Chip key={item.itemId} label={item.title} onPress={() => name(item)} />
