@@ -50,25 +50,21 @@ async function openHeic(services: Services, file: Buffer) {
   const { width, height, pixels } = await heicDecoder
     .of(services)
     .run(file, { signal: AbortSignal.timeout(60_000) });
-  return sharp(new Uint8Array(pixels), { raw: { width, height, channels: 4 } });
+  return () => sharp(new Uint8Array(pixels), { raw: { width, height, channels: 4 } });
 }
 
-/** Passing through bare pixels leaves every kind of metadata behind. */
-async function reencode(source: Sharp, isLong: boolean): Promise<CleanPhoto> {
-  const { data, info } = await source
-    .resize(
-      isLong
-        ? within(LONG_SCREENSHOT.width, LONG_SCREENSHOT.height)
-        : within(UPLOAD_LIMITS.longestStoredEdge),
-    )
-    .flatten({ background: 'white' })
-    .toColorspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  const pixels = () => sharp(data, { raw: { width, height, channels } });
-  const detail = await pixels().jpeg({ quality: 85 }).toBuffer();
-  const feed = await pixels().resize(within(FEED_EDGE)).jpeg({ quality: 80 }).toBuffer();
+/** Sharp writes no metadata unless asked. Each size streams from the source, so no full-size pixels wait for the collector. */
+async function reencode(open: () => Sharp, isLong: boolean): Promise<CleanPhoto> {
+  const jpeg = (size: ReturnType<typeof within>, quality: number) =>
+    open().resize(size).flatten({ background: 'white' }).toColorspace('srgb').jpeg({ quality });
+  const detailSize = isLong
+    ? within(LONG_SCREENSHOT.width, LONG_SCREENSHOT.height)
+    : within(UPLOAD_LIMITS.longestStoredEdge);
+  const {
+    data: detail,
+    info: { width, height },
+  } = await jpeg(detailSize, 85).toBuffer({ resolveWithObject: true });
+  const feed = await jpeg(within(FEED_EDGE), 80).toBuffer();
   const tiny = await sharp(feed).resize(16, 16, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
   return { detail, feed, width, height, placeholder: encode(new Uint8ClampedArray(tiny), 16, 16, 4, 3) };
 }
@@ -102,7 +98,7 @@ export async function cleanPhoto(services: Services, file: Buffer): Promise<Clea
     throw tooMany('The server is busy with photos. Try again in a moment.', 3);
   return queue(async () =>
     reencode(
-      isHeic ? await openHeic(services, file) : sharp(file, { failOn: 'error' }).autoOrient(),
+      isHeic ? await openHeic(services, file) : () => sharp(file, { failOn: 'error' }).autoOrient(),
       height > width * LONG_SCREENSHOT.tallerThan,
     ),
   ).catch(refuseAsDamaged);
