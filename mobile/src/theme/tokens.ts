@@ -103,7 +103,9 @@ export const shadows = {
   post: { boxShadow: '0 3px 8px rgba(220, 38, 38, 0.35)' },
 };
 
+export const pressSpring = { dampingRatio: 1, duration: 280 };
 export const sheetSpring = { dampingRatio: 0.8, duration: 300 };
+export const SHEET_EXIT_MS = 180;
 
 /** The product's mark, a house with a sprout cut out of it, as an even-odd path in a 100-point square. */
 export const emblem =

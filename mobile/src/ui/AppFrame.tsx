@@ -17,13 +17,13 @@ import { ColorScope, shadows, usePalette, useScheme } from '@/theme';
 import { ConfirmHost } from './confirm';
 import { Icon } from './Icon';
 import { FILL } from './Overlay';
+import { HEADER_HEIGHT } from './Screen';
 import { Text } from './Text';
 import { TopStrips } from './TopStrips';
 
 void SplashScreen.preventAutoHideAsync();
 
 function Notice({ message: { message, description, type } }: MessageComponentProps) {
-  const { top } = useSafeAreaInsets();
   const [icon, tone] =
     type === 'danger'
       ? (['alert-circle', 'danger'] as const)
@@ -31,7 +31,7 @@ function Notice({ message: { message, description, type } }: MessageComponentPro
         ? (['checkmark-circle', 'success'] as const)
         : (['notifications', 'action'] as const);
   return (
-    <View className="items-center px-4" style={{ paddingTop: top + 8 }}>
+    <View className="items-center px-4">
       <View
         role="alert"
         className="w-full max-w-md flex-row items-center gap-3 rounded-lg border border-line-strong bg-card p-3"
@@ -49,6 +49,17 @@ function Notice({ message: { message, description, type } }: MessageComponentPro
           ) : null}
         </View>
       </View>
+    </View>
+  );
+}
+
+/** Notices hang below the screen's header, so Back, Report and Block stay in reach. */
+function Notices({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1">
+      {children}
+      <FlashMessage position={{ top: top + HEADER_HEIGHT, left: 0, right: 0 }} MessageComponent={Notice} />
     </View>
   );
 }
@@ -79,11 +90,12 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <StatusBar style={dark ? 'light' : 'dark'} />
           <KeyboardAvoidingView behavior="padding" style={FILL}>
             <CacheProvider>
-              <TopStrips>{children}</TopStrips>
+              <TopStrips>
+                <Notices>{children}</Notices>
+              </TopStrips>
             </CacheProvider>
           </KeyboardAvoidingView>
           <ConfirmHost />
-          <FlashMessage position="top" MessageComponent={Notice} />
         </ColorScope>
       </ThemeProvider>
     </GestureHandlerRootView>

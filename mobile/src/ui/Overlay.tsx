@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { ColorScope } from '@/theme';
 
 export const FILL = { flex: 1 };
@@ -9,10 +10,12 @@ export const FILL = { flex: 1 };
 export function Overlay({
   label,
   onDismiss,
+  backdropStyle,
   children,
 }: {
   label: string;
   onDismiss: () => void;
+  backdropStyle?: ComponentProps<typeof Animated.View>['style'];
   children: ReactNode;
 }) {
   return (
@@ -27,11 +30,13 @@ export function Overlay({
       <GestureHandlerRootView style={FILL}>
         <ColorScope>
           <KeyboardAvoidingView behavior="padding" style={FILL}>
-            <View
-              className="absolute inset-0 bg-backdrop"
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onDismiss}
-            />
+            <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+              <View
+                className="flex-1 bg-backdrop"
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={onDismiss}
+              />
+            </Animated.View>
             {children}
           </KeyboardAvoidingView>
         </ColorScope>

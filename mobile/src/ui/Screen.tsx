@@ -10,6 +10,7 @@ import { Heading, Text } from './Text';
 /** Keeps a phone's layout, centered, in a wide browser. */
 export const COLUMN = 'w-full max-w-[640px] self-center';
 export const COLUMN_WIDTH = 640;
+export const HEADER_HEIGHT = 60;
 const DOCK_CLEARANCE = 74;
 
 /** The tab layout gives every tab's header its icons. Null outside the tabs. */
@@ -93,7 +94,8 @@ export function Screen({
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View
-        className={`min-h-[60px] flex-row items-center py-2 pr-2 ${showsBack ? 'pl-1' : 'pl-4'} ${column}`}
+        className={`flex-row items-center py-2 pr-2 ${showsBack ? 'pl-1' : 'pl-4'} ${column}`}
+        style={{ minHeight: HEADER_HEIGHT }}
       >
         {showsBack && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(back)} />}
         <View className="flex-1">

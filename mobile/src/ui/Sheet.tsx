@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sheetSpring, shadows } from '@/theme';
+import { shadows } from '@/theme';
 import { IconButton } from './Button';
 import type { ChoiceProps } from './choices';
 import { askToDiscard, ConfirmHost } from './confirm';
@@ -11,6 +11,7 @@ import { Icon } from './Icon';
 import { Overlay } from './Overlay';
 import { Heading, Text } from './Text';
 import { Touchable } from './Touchable';
+import { useSheetMotion } from './use-sheet-motion';
 
 const DISMISS = { distance: 140, velocity: 900 };
 const FRAME = {
@@ -31,7 +32,8 @@ interface Props {
   dirty?: boolean;
   /** False gives a tall, unpadded frame, for content that scrolls itself. */
   scroll?: boolean;
-  children: ReactNode;
+  /** As a function, it is given a way to slide the sheet shut. */
+  children: ReactNode | ((close: () => void) => ReactNode);
 }
 
 /** A bottom sheet as tall as its content, which is mounted only while it is open. */
@@ -40,28 +42,28 @@ export function Sheet(props: Props) {
 }
 
 function OpenSheet({ onClose, title, footer, dirty, scroll = true, children }: Props) {
-  const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const drop = useSharedValue(height / 2);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(0, drop.get()) }] }));
-  useEffect(() => drop.set(withSpring(0, sheetSpring)), [drop]);
+  const motion = useSheetMotion(onClose);
+  const content = typeof children === 'function' ? children(motion.leave) : children;
 
   async function dismiss() {
-    if (!dirty || (await askToDiscard())) onClose();
+    // While the question shows, a dragged sheet goes back to its place.
+    if (dirty) motion.settle();
+    if (!dirty || (await askToDiscard())) motion.leave();
   }
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(8)
-    .onUpdate(({ translationY }) => drop.set(translationY))
+    .onUpdate(({ translationY }) => motion.follow(translationY))
     .onEnd(({ translationY, velocityY }) => {
-      drop.set(withSpring(0, sheetSpring));
       if (translationY > DISMISS.distance || velocityY > DISMISS.velocity) void dismiss();
+      else motion.settle();
     });
 
   return (
-    <Overlay label={title} onDismiss={dismiss}>
-      <Animated.View style={[FRAME, !scroll && { height: '72%' }, slide]}>
+    <Overlay label={title} onDismiss={dismiss} backdropStyle={motion.backdrop}>
+      <Animated.View onLayout={motion.measure} style={[FRAME, !scroll && { height: '72%' }, motion.sheet]}>
         <View
           className="shrink grow rounded-t-2xl bg-card"
           style={[shadows.sheet, { paddingBottom: bottom }]}
@@ -79,10 +81,10 @@ function OpenSheet({ onClose, title, footer, dirty, scroll = true, children }: P
           </GestureDetector>
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <View className="flex-1">{content}</View>
           )}
           {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
         </View>
@@ -102,38 +104,40 @@ export function OptionSheet<Value>({
 }: ChoiceProps<Value> & Pick<Props, 'open' | 'onClose' | 'footer'>) {
   return (
     <Sheet title={label} {...sheet}>
-      <View role="radiogroup" aria-label={label} className="-m-2">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={chosen}
-              shrink={1}
-              onPress={() => {
-                sheet.onClose();
-                onChange(option.value);
-              }}
-              className={`min-h-[52px] flex-row items-center gap-3 rounded-lg px-3 py-2 ${chosen ? 'bg-action-tint' : ''}`}
-            >
-              {option.icon && <Icon name={option.icon} tone={chosen ? 'action' : 'second'} />}
-              <View className="flex-1">
-                <Text strong={chosen} tone={chosen ? 'action' : 'main'}>
-                  {option.label}
-                </Text>
-                {option.detail ? (
-                  <Text variant="note" tone="second">
-                    {option.detail}
+      {(close) => (
+        <View role="radiogroup" aria-label={label} className="-m-2">
+          {options.map((option) => {
+            const chosen = option.value === value;
+            return (
+              <Touchable
+                key={String(option.value)}
+                role="radio"
+                aria-label={option.label}
+                aria-checked={chosen}
+                shrink={1}
+                onPress={() => {
+                  close();
+                  onChange(option.value);
+                }}
+                className={`min-h-[52px] flex-row items-center gap-3 rounded-lg px-3 py-2 ${chosen ? 'bg-action-tint' : ''}`}
+              >
+                {option.icon && <Icon name={option.icon} tone={chosen ? 'action' : 'second'} />}
+                <View className="flex-1">
+                  <Text strong={chosen} tone={chosen ? 'action' : 'main'}>
+                    {option.label}
                   </Text>
-                ) : null}
-              </View>
-              {chosen && <Icon name="checkmark" tone="action" />}
-            </Touchable>
-          );
-        })}
-      </View>
+                  {option.detail ? (
+                    <Text variant="note" tone="second">
+                      {option.detail}
+                    </Text>
+                  ) : null}
+                </View>
+                {chosen && <Icon name="checkmark" tone="action" />}
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,12 @@
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { pressSpring } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => unknown;
@@ -10,17 +16,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** Anything that can be tapped. It dims and shrinks under the finger. */
-export function Touchable({
-  onPress,
-  shrink = 0.97,
-  role = 'button',
-  className = '',
-  style,
-  ...rest
-}: TouchableProps) {
+// NativeWind resolves the classes inside, so Reanimated is handed the transform alone and overrides none of them.
+const SpringingPressable = Animated.createAnimatedComponent(function ClassedPressable(props: PressableProps) {
+  return <Pressable {...props} />;
+});
+
+/** Anything that can be tapped. It dims under the finger and, unless motion is reduced, springs smaller. */
+export function Touchable({ onPress, shrink = 0.97, role = 'button', style, ...rest }: TouchableProps) {
   const [pressed, setPressed] = useState(false);
-  const scale = useReducedMotion() ? 1 : shrink;
+  const pressedScale = useReducedMotion() ? 1 : shrink;
+  const scale = useSharedValue(1);
+  const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function press(down: boolean) {
+    setPressed(down);
+    scale.set(withSpring(down ? pressedScale : 1, pressSpring));
+  }
 
   // react-native-web answers Space on buttons alone, though checkboxes, radios and tabs need it too.
   function onKeyDown(event: KeyboardEvent) {
@@ -30,13 +41,12 @@ export function Touchable({
   }
 
   return (
-    <Pressable
+    <SpringingPressable
       role={role}
       onPress={() => onPress?.()}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
-      className={`web:transition-transform ${className}`}
-      style={[style, pressed && { opacity: 0.8, transform: [{ scale }] }]}
+      onPressIn={() => press(true)}
+      onPressOut={() => press(false)}
+      style={[style, pressed && { opacity: 0.8 }, scaled]}
       {...{ onKeyDown }}
       {...rest}
     />

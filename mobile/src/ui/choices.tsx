@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { shadows } from '@/theme';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { shadows, usePalette } from '@/theme';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -71,18 +72,40 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
   );
 }
 
+const UNTOUCHABLE = { pointerEvents: 'none' } as const;
+
+interface RailProps {
+  /** What lies behind it, which its right edge fades into. */
+  ground?: 'page' | 'card';
+  className?: string;
+  children: ReactNode;
+}
+
 /** Scrolls sideways, edge to edge. Inside padded content, give it `-mx-4`. */
-export function PillRail({ children, className }: { children: ReactNode; className?: string }) {
+export function PillRail({ ground = 'page', className, children }: RailProps) {
+  const color = usePalette()[ground];
+  const fade = useId();
   return (
     <View className={className}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center gap-2 px-4"
+        contentContainerClassName="items-center gap-2 pl-4 pr-8"
       >
         {children}
       </ScrollView>
+      <View aria-hidden testID="rail-fade" className="absolute inset-y-0 right-0 w-8" style={UNTOUCHABLE}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={fade} x1="0" y1="0" x2="1" y2="0">
+              <Stop offset="0" stopColor={color} stopOpacity={0} />
+              <Stop offset="1" stopColor={color} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${fade})`} />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -11,9 +11,9 @@ export default function ListingDetail() {
   return (
     <ListingPage
       id={id}
+      order={(listing) => <OrderAction marketId={listing.marketId} listing={listing} />}
       actions={(listing) => (
         <>
-          <OrderAction marketId={listing.marketId} listing={listing} />
           <ClaimAction listing={listing} />
           <RestockAlertAction listing={listing} />
         </>

@@ -16,16 +16,17 @@ const TERMS = {
 const PRIVACY = {
   'What neighbors see':
     'Your display name, your Market and your listings, with a town and an approximate point. They never see your email, your exact location or whom you follow.',
+  'What moderators see':
+    'Your email, listings that await review, and permits. They read a conversation only when one of its two people reports it, and each reading is logged. Nobody is told who reported them.',
   'Your location':
-    'Sharing it is optional, and it is read only while the app is open. It is rounded to about half a mile before it leaves your device. The exact pin of a pickup spot is stored on the server and shown to nobody.',
+    'Sharing it is optional, and it is read only while the app is open. It is rounded to about half a mile before it leaves your device. The pin of a pickup spot or a delivery is rounded as it reaches the server, so no exact point is stored.',
   Addresses: 'A delivery address reaches the seller only after they accept your order, in your private chat.',
-  'Photos and permits':
-    'Location and other metadata are removed from photos before upload, and again on the server. Only you and the moderators can see a permit or an unpublished photo.',
-  Messages: 'Moderators read a conversation only when one of its two people reports it.',
+  Photos:
+    'Location and other metadata are removed from photos before upload, and again on the server. Only you can see a draft and its photos.',
   'No tracking':
-    "There are no ads and no analytics. The AI runs on the marketplace's own server, unless its operator has connected another. On a phone, the map is drawn by Apple or Google.",
+    "There are no ads and no analytics. The AI runs on the marketplace's own server, unless its operator has connected another. The operator can read the database. On a phone, the map is drawn by Apple or Google.",
   Leaving:
-    'Delete Account, in Settings, erases your records and files. The people you dealt with keep their own messages and Notebook amounts.',
+    'Delete Account, in Settings, erases your records and files. The people you dealt with keep their own messages and Notebook amounts. Earlier backups, and copies that others saved, are beyond its reach.',
 };
 
 function Policy({ title, parts }: { title: string; parts: Record<string, string> }) {

@@ -23,7 +23,7 @@ function ClaimButtons({ listing, onAsk }: { listing: Listing; onAsk: () => void 
 
   if (latest?.status === 'pending') {
     return (
-      <View className="flex-row items-center gap-2">
+      <View className="w-full flex-row items-center gap-2">
         <Icon name="time-outline" size={20} tone="warning" />
         <Text variant="callout" className="flex-1">
           Waiting for {listing.owner.displayName} to answer
@@ -42,8 +42,9 @@ function ClaimButtons({ listing, onAsk }: { listing: Listing; onAsk: () => void 
   const threadId = latest?.threadId;
   const active = listing.status === 'active';
   if (!threadId && !active) return null;
+  // A lone button shares its line with Order.
   return (
-    <View className="flex-row gap-2">
+    <View className={`flex-row gap-2 ${threadId ? 'w-full' : 'min-w-[40%] grow'}`}>
       {active && (
         <Button
           className="flex-1"

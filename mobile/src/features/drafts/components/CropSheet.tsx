@@ -134,7 +134,7 @@ export function CropSheet({ card, onClose }: { card: DraftCard; onClose: () => v
         box={box}
         onDrag={(grip, by) => setBox((current) => dragBox(current, grip, by))}
       />
-      <PillRail className="-mx-4">
+      <PillRail ground="card" className="-mx-4">
         {Object.entries(PRESETS).map(([label, preset]) => (
           <Chip key={label} label={label} selected={preset === box} onPress={() => setBox(preset)} />
         ))}

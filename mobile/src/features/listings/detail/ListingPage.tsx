@@ -16,7 +16,9 @@ type Slot = (listing: Listing) => ReactNode;
 
 interface Props {
   id: string;
-  /** What a neighbor can do with it. */
+  /** The main action of goods on sale. */
+  order: Slot;
+  /** What else a neighbor can do with it. */
   actions: Slot;
   safety: Slot;
   appeal: Slot;
@@ -45,7 +47,7 @@ function Summary({ listing, own }: { listing: Listing; own: boolean }) {
   );
 }
 
-export function ListingPage({ id, actions, safety, appeal }: Props) {
+export function ListingPage({ id, order, actions, safety, appeal }: Props) {
   const account = useAccount();
   const query = useApiQuery(api.getListing, { params: { id } }, { staleTime: 0 });
   // The feed's copy shows at once, and is all there is offline.
@@ -68,16 +70,20 @@ export function ListingPage({ id, actions, safety, appeal }: Props) {
   const own = listing.ownerId === account.id;
   const visitor = !own && account.role === 'neighbor';
   const { area, distanceMi, marketId, marketName, owner, type, status } = listing;
-  const visitorBar = (
-    <>
-      {type === 'sell' && status === 'active' && (
+  const visitorBar =
+    type === 'sell' && status === 'active' ? (
+      <>
         <Text variant="note" tone="second" className="text-center">
           You pay {owner.displayName} directly, outside the app.
         </Text>
-      )}
-      {actions(listing)}
-    </>
-  );
+        <View className="flex-row flex-wrap gap-2">
+          {actions(listing)}
+          <View className="min-w-[40%] grow">{order(listing)}</View>
+        </View>
+      </>
+    ) : (
+      actions(listing)
+    );
 
   return (
     <HeroFrame

@@ -68,7 +68,7 @@ function UnitChips({ control }: Props) {
   const { field: unit } = useController({ control, name: 'unit' });
 
   return (
-    <PillRail className="-mx-4 -mt-3">
+    <PillRail ground="card" className="-mx-4 -mt-3">
       {USUAL_UNITS.map((name) => (
         <Chip key={name} label={name} selected={unit.value === name} onPress={() => unit.onChange(name)} />
       ))}

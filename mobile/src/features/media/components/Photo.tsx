@@ -2,9 +2,10 @@ import { api, pathOf } from '@market/contract';
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { bearerHeaders, useBearer } from '@/api';
+import { useBearer } from '@/api';
 import { API_URL } from '@/config';
 import type { PhotoSize } from '../photo-size';
+import { useStoredSource } from '../stored-source';
 
 // Photos are cached by address alone, so the next account must not inherit them.
 useBearer.subscribe(
@@ -41,20 +42,15 @@ export function Photo({
   className = '',
   style,
 }: Props) {
-  const token = useBearer((bearer) => bearer.token);
   const stored = typeof photo === 'string';
   const uri = stored ? `${API_URL}${path ?? pathOf(api.getPhoto, { key: photo })}?size=${size}` : photo.uri;
-  // In a browser, each new source object is fetched again.
-  const source = useMemo(
-    () => (stored ? { uri, headers: bearerHeaders(token) } : { uri }),
-    [stored, uri, token],
-  );
+  const storedSource = useStoredSource(stored ? uri : null);
   const preview = useMemo(() => (placeholder ? { blurhash: placeholder } : null), [placeholder]);
 
   return (
     <View aria-hidden={!label} className={`overflow-hidden bg-fill ${className}`} style={style}>
       <Image
-        source={source}
+        source={stored ? storedSource : uri}
         recyclingKey={uri}
         placeholder={preview}
         placeholderContentFit="cover"
