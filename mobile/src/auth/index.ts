@@ -8,4 +8,5 @@ export {
   useAccount,
   useFreshAccount,
   useSignedIn,
+  wantedHref,
 } from './session';

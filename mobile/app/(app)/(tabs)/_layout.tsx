@@ -1,8 +1,6 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useAccount } from '@/auth';
 import { MessagesButton } from '@/features/messages';
-import { SuspensionNotice } from '@/features/moderation';
 import { UpdatesButton } from '@/features/updates';
 import { Dock, IconButton, TabHeaderIcons, type DockTabs } from '@/ui';
 
@@ -22,9 +20,6 @@ const HEADER_ICONS = (
 );
 
 export default function TabLayout() {
-  const { role, suspended } = useAccount();
-  if (role === 'moderator') return <Redirect href="/staff" />;
-  if (suspended) return <SuspensionNotice />;
   return (
     <TabHeaderIcons value={HEADER_ICONS}>
       <Tabs

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { newId } from '@/lib';
 import {
@@ -9,6 +10,7 @@ import {
   pageWith,
   refusal,
   screen,
+  setOnline,
   tap,
   waitFor,
 } from '@/testing';
@@ -21,6 +23,24 @@ test('without a location, Browse is newest first and shows a dash for distance',
   await openApp('/', { browseListings: pageWith(aListing({ distanceMi: null })) }, { account });
   expect(await screen.findByText('1 listing · newest first')).toBeOnTheScreen();
   expect(screen.getByText('— · Madison, WI')).toBeOnTheScreen();
+});
+
+test('a missing pickup spot is named together with the other errors', async () => {
+  await openApp(SELL_LINK);
+  await tap('Review');
+  expect(screen.getByText('Enter a price')).toBeOnTheScreen();
+  expect(screen.getByText('Add a pickup spot first')).toBeOnTheScreen();
+});
+
+test("offline, a listing's cover is the copy that the feed fetched", async () => {
+  const listing = aListing({ photos: [newId()] });
+  await openApp(`/listings/${listing.id}`, { getListing: listing });
+  expect(await screen.findByRole('button', { name: 'Order' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Request' })).toBeOnTheScreen();
+  const cover = () => screen.UNSAFE_getByType(Image).props.source.uri;
+  expect(cover()).toMatch(/size=detail$/);
+  await setOnline(false);
+  expect(cover()).toMatch(/size=feed$/);
 });
 
 test('an ambiguous price is refused with its cause, beside every other error', async () => {

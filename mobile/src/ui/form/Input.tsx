@@ -62,7 +62,7 @@ export function FieldFrame({
 }
 
 export const fieldBox = (error?: string, focused = false) =>
-  `min-h-12 flex-row items-center rounded-lg border bg-recessed ${focused ? 'border-action-ink' : error ? 'border-danger-ink' : 'border-line-strong'}`;
+  `min-h-12 flex-row items-center rounded-lg border bg-recessed ${error ? 'border-danger-ink' : focused ? 'border-action-ink' : 'border-line-strong'}`;
 
 export interface InputOptions extends BareProps, FrameProps {
   prefix?: string;

@@ -41,11 +41,7 @@ export function DeleteAccountPage({
           {problem && (
             <Callout
               tone="danger"
-              title={
-                problem.offline
-                  ? "Couldn't confirm the deletion. Try again."
-                  : 'Your account was not deleted. Try again.'
-              }
+              title={problem.offline ? "Couldn't confirm the deletion" : 'Your account was not deleted'}
               message={problem.message}
             />
           )}

@@ -69,7 +69,8 @@ export function SettingsPage() {
             <Row icon="hand-left-outline" label="My requests" href="/requests" />
             <Row
               icon="notifications-outline"
-              label="Notifications and following"
+              label="Notifications"
+              detail="Alerts, email and the Markets you follow"
               href="/settings/following"
             />
           </RowGroup>

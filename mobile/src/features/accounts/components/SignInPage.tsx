@@ -1,12 +1,17 @@
 import { api } from '@market/contract';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { callApi } from '@/api';
-import { startSession } from '@/auth';
-import { Button, FormProblem, TextField, useSchemaForm } from '@/ui';
+import { startSession, wantedHref } from '@/auth';
+import { Button, Callout, FormProblem, TextField, useSchemaForm } from '@/ui';
 import { AccountFrame } from './AccountFrame';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from './inputs';
 
+/** What a shared link or a printed sign leads to, by the first word of its path. */
+const SHARED_THINGS: Record<string, string> = { markets: 'Market', listings: 'listing', drops: 'Drop' };
+
 export function SignInPage() {
+  const shared = SHARED_THINGS[wantedHref().split('/')[1] ?? ''];
   const { control, submit, setFocus, formState } = useSchemaForm(api.signIn.body, {
     email: '',
     password: '',
@@ -18,6 +23,11 @@ export function SignInPage() {
       title="Neighborhood"
       subtitle="Homegrown, home-baked and handmade goods from the people near you."
     >
+      {shared ? (
+        <View className="mb-3">
+          <Callout icon="link" message={`Sign in, or create a free account, to see this ${shared}.`} />
+        </View>
+      ) : null}
       <TextField
         control={control}
         name="email"

@@ -1,6 +1,7 @@
 import type { Listing } from '@market/contract';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useOnline } from '@/api';
 import { Photo } from '@/features/media';
 import { IconButton, Sheet, Touchable } from '@/ui';
 
@@ -17,6 +18,8 @@ export function Gallery({
   const pager = useRef<ScrollView>(null);
   const [page, setPage] = useState(0);
   const [enlarged, setEnlarged] = useState<string>();
+  // Offline, the feed's smaller copy of the cover is the one on the device.
+  const coverSize = useOnline() ? 'detail' : 'feed';
   const turn = (by: number) => pager.current?.scrollTo({ x: (page + by) * width });
 
   return (
@@ -38,7 +41,7 @@ export function Gallery({
           >
             <Photo
               photo={photo}
-              size="detail"
+              size={index === 0 ? coverSize : 'detail'}
               placeholder={index === 0 ? placeholder : null}
               style={{ width, height }}
             />

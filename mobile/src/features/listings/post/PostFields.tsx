@@ -104,7 +104,12 @@ export function PostFields({ control }: Props) {
     <>
       <Photos control={control} />
       <Part title="Details">
-        <TextField control={control} name="title" label="Title" placeholder={TITLE_EXAMPLES[type]} />
+        <TextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder={`e.g. ${TITLE_EXAMPLES[type]}`}
+        />
         <SelectField control={control} name="categoryId" label="Category" options={CATEGORY_CHOICES} />
         <TextField
           multiline

@@ -87,11 +87,15 @@ export function PostPage(props: Props) {
     setStep('Details');
   }
 
-  const review = form.submit((valid) => {
-    if (spots?.length === 0) return form.setError('pickupSpotId', { message: 'Add a pickup spot first' });
-    setReviewed(valid);
-    setStep('Review');
-  });
+  async function review() {
+    const spotless = spots?.length === 0;
+    await form.submit((valid) => {
+      if (spotless) return;
+      setReviewed(valid);
+      setStep('Review');
+    })();
+    if (spotless) form.setError('pickupSpotId', { message: 'Add a pickup spot first' });
+  }
 
   const publish = form.submit(async (valid) => {
     const sent = online ? await finishUploads(valid.photos, UPLOAD_PATIENCE_MS) : valid.photos;

@@ -26,7 +26,7 @@ export function OwnReportsPage() {
     </Text>
   );
   return (
-    <Screen title="Your reports" back="/settings" scroll={false}>
+    <Screen title="My reports" back="/settings" scroll={false}>
       <PagedList
         query={reports}
         header={reports.items.length > 0 ? note : undefined}
