@@ -27,6 +27,8 @@ afterEach(() => {
 export async function openApp(path, handlers = {}, { account = anAccount() } = {}) {
   const server = fakeServer({ getMe: account, ...handlers });
   if (account) startSession({ token: 'token', user: account });
+  // Or the last test's sign-out would count as this visitor's, and the link would be forgotten.
+  else endSession();
   const view = renderRouter('./app', { initialUrl: path });
   await act(async () => {});
   return { ...server, account, pathname: () => view.getPathname() };

@@ -11,7 +11,8 @@ const LINE = 'flex-row items-center justify-center gap-2 px-4 py-1.5';
 /** The offline strip and the operator's notice. While one shows, it takes the top inset from the screens. */
 export function TopStrips({ children }: { children: ReactNode }) {
   const online = useOnline();
-  const notice = useApiQuery(api.health).data?.notice;
+  // Signing in or out empties the cache, which must not take the notice away.
+  const notice = useApiQuery(api.health, {}, { keepPrevious: true }).data?.notice;
   const insets = useSafeAreaInsets();
   const shown = !online || Boolean(notice);
   return (

@@ -38,7 +38,7 @@ export function Chip({ label, selected = false, icon, leading, chevron, ...rest 
   return (
     <Touchable
       aria-checked={checkable ? selected : undefined}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center rounded-full web:-outline-offset-2"
       {...rest}
     >
       <View

@@ -43,6 +43,14 @@ test.each([
   await waitFor(() => expect(app.pathname()).toBe(end));
 });
 
+test("the operator's notice outlasts signing out and going offline", async () => {
+  await openApp('/settings', { health: { notice: 'Closed on Monday' }, signOut: undefined });
+  await screen.findByText('Closed on Monday');
+  await tap('Sign out');
+  await setOnline(false);
+  expect(screen.getByText('Closed on Monday')).toBeOnTheScreen();
+});
+
 test('Privacy says that no exact point is stored', async () => {
   await openApp('/privacy', {}, { account: null });
   expect(await screen.findByText(/no exact point is stored/)).toBeOnTheScreen();

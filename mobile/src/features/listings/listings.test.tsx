@@ -25,8 +25,17 @@ test('without a location, Browse is newest first and shows a dash for distance',
   expect(screen.getByText('— · Madison, WI')).toBeOnTheScreen();
 });
 
+test('a post made offline offers the pickup spot, though the form was never opened before', async () => {
+  await openApp('/', { listSpots: pageWith(aSpot({ label: 'Side gate' })) });
+  await setOnline(false);
+  await tap('Post');
+  await tap('Sell');
+  expect(await screen.findByRole('button', { name: 'Pickup spot: Side gate' })).toBeOnTheScreen();
+});
+
 test('a missing pickup spot is named together with the other errors', async () => {
   await openApp(SELL_LINK);
+  await screen.findByRole('button', { name: 'Add a pickup spot' });
   await tap('Review');
   expect(screen.getByText('Enter a price')).toBeOnTheScreen();
   expect(screen.getByText('Add a pickup spot first')).toBeOnTheScreen();

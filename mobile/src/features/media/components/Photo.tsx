@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBearer } from '@/api';
 import { API_URL } from '@/config';
 import type { PhotoSize } from '../photo-size';
-import { useStoredSource } from '../stored-source';
+import { previewOf, useStoredSource } from '../image-sources';
 
 // Photos are cached by address alone, so the next account must not inherit them.
 useBearer.subscribe(
@@ -45,7 +45,7 @@ export function Photo({
   const stored = typeof photo === 'string';
   const uri = stored ? `${API_URL}${path ?? pathOf(api.getPhoto, { key: photo })}?size=${size}` : photo.uri;
   const storedSource = useStoredSource(stored ? uri : null);
-  const preview = useMemo(() => (placeholder ? { blurhash: placeholder } : null), [placeholder]);
+  const preview = useMemo(() => (placeholder ? previewOf(placeholder) : null), [placeholder]);
 
   return (
     <View aria-hidden={!label} className={`overflow-hidden bg-fill ${className}`} style={style}>

@@ -31,6 +31,7 @@ export function SuspensionNotice() {
       <RowGroup>
         <Row icon="people-outline" label="Community rules and contact" href="/rules" />
         <Row icon="arrow-undo-outline" label="Warnings and appeals" href="/standing" />
+        <Row icon="settings-outline" label="Settings" href="/settings" />
       </RowGroup>
       <RowGroup>
         <Row icon="log-out-outline" label="Sign out" onPress={signOut} />

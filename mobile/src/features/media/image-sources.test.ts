@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useStoredSource } from './stored-source.web';
+import { useStoredSource } from './image-sources.web';
 
 test('in a browser, a photo is freed when its row is reused or unmounted', async () => {
   const held = new Set();

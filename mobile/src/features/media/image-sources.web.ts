@@ -1,8 +1,22 @@
+// In a browser, expo-image makes a blob of each BlurHash and of each photo with headers, and frees neither on unmounting.
+import { decode } from 'blurhash';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { bearerHeaders, useBearer, useOnline } from '@/api';
 
-/** Given headers, expo-image would fetch the photo into a blob that it never frees. */
+const PREVIEW_SIZE = 16;
+
+export function previewOf(blurhash: string): ImageSource {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+  });
+  const picture = new ImageData(PREVIEW_SIZE, PREVIEW_SIZE);
+  picture.data.set(decode(blurhash, PREVIEW_SIZE, PREVIEW_SIZE));
+  canvas.getContext('2d')?.putImageData(picture, 0, 0);
+  return { uri: canvas.toDataURL() };
+}
+
 export function useStoredSource(uri: string | null): ImageSource | null {
   const token = useBearer((bearer) => bearer.token);
   const online = useOnline();
