@@ -156,6 +156,15 @@ test('a feed of 1,000 listings scrolls to its end without its mounted rows growi
   }
   console.log(`Most rows mounted: ${Math.max(...mounted)}, over ${mounted.length} scrolls`);
   expect(Math.max(...mounted)).toBeLessThan(25);
+
+  // Nor do they grow, or lose their place, under another screen.
+  const last = page.getByText('Lot 1000', { exact: true });
+  await page.mouse.wheel(0, 6000);
+  await expect(last).toBeInViewport();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(last).toBeInViewport();
+  expect(await page.getByTestId('listing').count()).toBeLessThan(25);
 });
 
 test('the feed stays readable offline, and the strip leaves when the connection returns', async ({

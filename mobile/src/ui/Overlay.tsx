@@ -10,11 +10,14 @@ export const FILL = { flex: 1 };
 export function Overlay({
   label,
   onDismiss,
+  onBackKey = onDismiss,
   backdropStyle,
   children,
 }: {
   label: string;
   onDismiss: () => void;
+  /** Escape, or Android's Back. */
+  onBackKey?: () => void;
   backdropStyle?: ComponentProps<typeof Animated.View>['style'];
   children: ReactNode;
 }) {
@@ -24,7 +27,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onDismiss}
+      onRequestClose={onBackKey}
     >
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={FILL}>

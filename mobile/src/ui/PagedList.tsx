@@ -1,3 +1,4 @@
+import './covered-screens.css';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,11 +46,14 @@ function OpenSheet({ onClose, title, footer, dirty, scroll = true, children }: P
   const motion = useSheetMotion(onClose);
   const content = typeof children === 'function' ? children(motion.leave) : children;
 
-  async function dismiss() {
+  async function dismiss(close = motion.leave) {
     // While the question shows, a dragged sheet goes back to its place.
     if (dirty) motion.settle();
-    if (!dirty || (await askToDiscard())) motion.leave();
+    if (!dirty || (await askToDiscard())) close();
   }
+
+  // Escape skips the slide, so that the next key reaches the screen.
+  const onBackKey = () => dismiss(Platform.OS === 'web' ? onClose : motion.leave);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -62,7 +65,7 @@ function OpenSheet({ onClose, title, footer, dirty, scroll = true, children }: P
     });
 
   return (
-    <Overlay label={title} onDismiss={dismiss} backdropStyle={motion.backdrop}>
+    <Overlay label={title} onDismiss={() => dismiss()} onBackKey={onBackKey} backdropStyle={motion.backdrop}>
       <Animated.View onLayout={motion.measure} style={[FRAME, !scroll && { height: '72%' }, motion.sheet]}>
         <View
           className="shrink grow rounded-t-2xl bg-card"
