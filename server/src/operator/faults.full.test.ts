@@ -37,5 +37,6 @@ test('the server outlives a crash of PostgreSQL, and is not ready meanwhile', as
   expect((await clientOf(server.address).attempt(api.readiness)).status).toBe(503);
   cluster.start();
   await writer.someMore();
+  expect([...writer.refusals]).not.toContain(500);
   expect(await writer.audit()).toMatchObject({ lost: 0, doubled: 0 });
 });
