@@ -41,7 +41,7 @@ test.beforeAll(async ({ server }) => {
     messages: await firstId(garden, api.listThreads),
     orders: await firstId(garden, api.listIncomingOrders),
     'grow-logs': await firstId(garden, api.listGrowLogs),
-    updates: (await itemsOf(buyer, api.listUpdates)).find(({ kind }) => kind === 'drop_open').id,
+    updates: (await itemsOf(buyer, api.listUpdates)).find(({ kind }) => kind === 'new_listings').id,
     cases: await firstId(moderator, api.listCases),
   };
 });
